@@ -1,0 +1,1 @@
+export { browserLocalPersistence as storedPersistence } from "firebase/auth";
