@@ -1,0 +1,64 @@
+// No notification handler is set, so the system shows nothing while the app is in the foreground,
+// where the app raises its own alerts.
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import type { PushRegistration, TimeUpNotification } from "./notifications.types";
+
+// Android fixes a channel's sound and importance when the channel is first created.
+const CHANNELS = {
+  "on-deck": { name: "You're up first", sound: "chime.wav" },
+  "time-up": { name: "Time is up", sound: "time_up.wav" },
+};
+
+async function createChannels() {
+  if (Platform.OS !== "android") return;
+  await Promise.all(
+    Object.entries(CHANNELS).map(([channelId, channel]) =>
+      Notifications.setNotificationChannelAsync(channelId, {
+        ...channel,
+        importance: Notifications.AndroidImportance.HIGH,
+        vibrationPattern: [0, 400, 200, 400],
+      }),
+    ),
+  );
+}
+
+/** Resolves to whether notifications are allowed. The system prompts only while it is undecided. */
+export async function requestNotificationPermission(): Promise<boolean> {
+  // Android 13 shows no prompt until a channel exists.
+  await createChannels();
+  const { granted } = await Notifications.requestPermissionsAsync({
+    ios: { allowAlert: true, allowSound: true },
+  });
+  return granted;
+}
+
+/** Resolves to the device's FCM or APNs token, or to null where there is none, as in Expo Go. */
+export async function getPushRegistration(): Promise<PushRegistration | null> {
+  try {
+    const { data } = await Notifications.getDevicePushTokenAsync();
+    return { pushToken: data, platform: Platform.OS === "ios" ? "ios" : "android" };
+  } catch {
+    return null;
+  }
+}
+
+/** Replaces every scheduled notification with `notifications`. */
+export async function scheduleTimeUpNotifications(
+  notifications: TimeUpNotification[],
+): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Promise.all(
+    notifications.map(({ title, body, deliverAt, hasSound }) =>
+      Notifications.scheduleNotificationAsync({
+        content: { title, body, sound: hasSound && CHANNELS["time-up"].sound },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: deliverAt,
+          channelId: "time-up",
+        },
+      }),
+    ),
+  );
+}

@@ -1,0 +1,13 @@
+import type { Timestamp } from "@/types/records";
+
+export interface PushRegistration {
+  pushToken: string;
+  platform: "ios" | "android";
+}
+
+export interface TimeUpNotification {
+  title: string;
+  body: string;
+  deliverAt: Timestamp;
+  hasSound: boolean;
+}

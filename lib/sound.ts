@@ -1,0 +1,46 @@
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import memoize from "lodash/memoize";
+import once from "lodash/once";
+
+const SOUND_SOURCES = {
+  chime: require("../assets/sounds/chime.wav") as number,
+  timeUp: require("../assets/sounds/time_up.wav") as number,
+};
+
+type SoundName = keyof typeof SOUND_SOURCES;
+
+/** Lets sounds and speech play over music and with the iOS silent switch on. */
+export const configureAudioSession = once(() => {
+  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
+});
+
+// Players are never released: Safari grants autoplay to each audio element separately.
+const getPlayer = memoize((name: SoundName) => {
+  configureAudioSession();
+  // Without `keepAudioSessionActive`, the end of a sound cuts off speech on iOS.
+  return createAudioPlayer(SOUND_SOURCES[name], { keepAudioSessionActive: true });
+});
+
+function startPlayback(name: SoundName, isMuted: boolean) {
+  const player = getPlayer(name);
+  player.muted = isMuted;
+  void player.seekTo(0);
+  player.play();
+}
+
+/** Loads a sound ahead of time, so that `playSound` starts without a delay. */
+export function loadSound(name: SoundName): void {
+  getPlayer(name);
+}
+
+export function playSound(name: SoundName): void {
+  startPlayback(name, false);
+}
+
+/**
+ * Plays a sound muted so that a browser allows it later without a gesture. Must be called inside a
+ * press handler, before any `await`.
+ */
+export function unlockSound(name: SoundName): void {
+  startPlayback(name, true);
+}
