@@ -1,0 +1,90 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Dialog } from "react-native-paper";
+
+import { RADIUS, SPACING } from "@/constants/layout";
+import { useTheme } from "@/context/ThemeContext";
+
+import { Button } from "./Button";
+import { Overlay } from "./Overlay";
+import { Text } from "./Text";
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  isDestructive = true,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps) {
+  const { colors } = useTheme();
+  if (!isOpen) return null;
+
+  return (
+    <Overlay role="alertdialog" label={title} onClose={onCancel}>
+      <Dialog
+        visible
+        onDismiss={onCancel}
+        style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
+      >
+        <View style={styles.content}>
+          <Text role="heading" aria-level={2} variant="title">
+            {title}
+          </Text>
+          <ScrollView alwaysBounceVertical={false}>
+            <Text isMuted style={styles.message}>
+              {message}
+            </Text>
+          </ScrollView>
+          <View style={styles.actions}>
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              onPress={onCancel}
+              style={styles.action}
+            />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? "danger" : "primary"}
+              onPress={onConfirm}
+              style={styles.action}
+            />
+          </View>
+        </View>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: "90%",
+    maxWidth: 420,
+    maxHeight: "90%",
+    alignSelf: "center",
+    marginHorizontal: 0,
+    borderWidth: 1,
+    borderRadius: RADIUS.sheet,
+  },
+  content: { flexShrink: 1, gap: SPACING.md, paddingHorizontal: 20, paddingBottom: 20 },
+  message: { lineHeight: 21 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+  },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,6 @@
+import { Platform } from "react-native";
+
+/** The value for `useNativeDriver`: browsers have no native animation driver. */
+export const HAS_NATIVE_DRIVER = Platform.OS !== "web";
+
+export const TRANSITION_MS = 220;
