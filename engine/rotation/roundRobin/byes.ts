@@ -1,0 +1,51 @@
+import sortBy from "lodash/sortBy";
+
+import { PLAYERS_PER_MATCH } from "@/engine/records/match";
+import type { PlayerId, Stamp } from "@/types/records";
+
+import type { Candidate, Unit } from "../candidates";
+
+export interface ByeCriteria {
+  round: number;
+  /** The stamp at which the round's first match started, if one has. */
+  roundStartStamp: Stamp | undefined;
+  promisedIds: PlayerId[];
+  /** The players whom the fixed schedule gives a partner in this round. */
+  scheduledIds: PlayerId[];
+}
+
+function countRoundsSinceBye({ matches }: Candidate, round: number): number {
+  let count = 0;
+  while (matches[matches.length - 1 - count]?.selection.round === round - 1 - count) count += 1;
+  return count;
+}
+
+function hasJoinedAfter({ priority }: Candidate, stamp: Stamp | undefined): boolean {
+  return stamp !== undefined && !priority.lastTurn && priority.queueStamp > stamp;
+}
+
+/**
+ * Removes the players who sit the round out, leaving a multiple of four. Byes go first to those who
+ * checked in during the round, then to whoever has gone longest without one. The sort is stable, so
+ * among equals a bye goes to the back of the queue.
+ */
+export function removeByes(units: Unit[], criteria: ByeCriteria): Unit[] {
+  const { round, roundStartStamp, promisedIds, scheduledIds } = criteria;
+  let byeCount = units.flat().length % PLAYERS_PER_MATCH;
+  if (byeCount === 0) return units;
+  const byeOrder = sortBy(
+    units,
+    (unit) => !promisedIds.includes(unit[0].id),
+    (unit) => hasJoinedAfter(unit[0], roundStartStamp),
+    (unit) => countRoundsSinceBye(unit[0], round),
+    (unit) => unit[0].matches.length,
+    (unit) => !scheduledIds.includes(unit[0].id),
+  ).reverse();
+  const byes = new Set<Unit>();
+  for (const unit of byeOrder) {
+    if (unit.length > byeCount) continue;
+    byes.add(unit);
+    byeCount -= unit.length;
+  }
+  return units.filter((unit) => !byes.has(unit));
+}

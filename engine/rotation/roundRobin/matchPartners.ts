@@ -1,0 +1,63 @@
+import type { Candidate, Pair } from "../candidates";
+import { getEncounter } from "../encounters";
+
+interface Pairing {
+  pairs: Pair[];
+  /** 0 when nobody repeats a partner ahead of their turn. */
+  cost: number;
+}
+
+/** The cost of making two players partners. */
+export type PairCost = (first: Candidate, second: Candidate) => number;
+
+/**
+ * Bounds the backtracking after the first full pairing, so that a card is built within a frame.
+ * Ten players have 945 pairings, and pruning leaves few of them to visit.
+ */
+const MAX_BACKTRACK_STEPS = 1000;
+
+/**
+ * Prices a partnership by how far it is ahead of each player's least frequent partner among
+ * `players`. Once someone has had them all, a second lap is therefore free.
+ */
+export function createPairCost(players: Candidate[]): PairCost {
+  const lapCounts = new Map<Candidate, number>();
+  const getLapCount = (player: Candidate) => {
+    if (player.matches.length < players.length - 1) return 0;
+    let lapCount = lapCounts.get(player);
+    if (lapCount === undefined) {
+      const others = players.filter((other) => other !== player);
+      lapCount = Math.min(...others.map((other) => getEncounter(player, other).partnerCount));
+      lapCounts.set(player, lapCount);
+    }
+    return lapCount;
+  };
+  return (first, second) =>
+    2 * getEncounter(first, second).partnerCount - getLapCount(first) - getLapCount(second);
+}
+
+/** Pairs an even number of `players` at the lowest cost, preferring those adjacent in the list. */
+export function matchPartners(players: Candidate[], getPairCost: PairCost): Pair[] {
+  let best: Pairing = { pairs: [], cost: Infinity };
+  let stepCount = 0;
+
+  function search(unpaired: Candidate[], pairs: Pair[], cost: number): void {
+    const [first, ...others] = unpaired;
+    if (!first) {
+      best = { pairs, cost };
+      return;
+    }
+    const options = others
+      .map((second) => ({ second, totalCost: cost + getPairCost(first, second) }))
+      .sort((left, right) => left.totalCost - right.totalCost);
+    for (const { second, totalCost } of options) {
+      if (totalCost >= best.cost || stepCount >= MAX_BACKTRACK_STEPS) return;
+      if (best.cost < Infinity) stepCount += 1;
+      const remaining = others.filter((player) => player !== second);
+      search(remaining, [...pairs, [first, second]], totalCost);
+    }
+  }
+
+  search(players, [], 0);
+  return best.pairs;
+}

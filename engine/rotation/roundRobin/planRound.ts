@@ -1,0 +1,99 @@
+import compact from "lodash/compact";
+import difference from "lodash/difference";
+import min from "lodash/min";
+import partition from "lodash/partition";
+
+import { PLAYERS_PER_MATCH } from "@/engine/records/match";
+import type { PlayerId } from "@/types/records";
+
+import { getIds, groupIntoUnits, type Candidate, type Pair } from "../candidates";
+import { removeByes } from "./byes";
+import { createPairCost, matchPartners } from "./matchPartners";
+import type { Roster } from "./roster";
+import { getScheduledPairs } from "./schedule";
+
+export interface RoundRequest {
+  courtCount: number;
+  /** The players whom "Up first" names. They get no bye. */
+  promisedIds: PlayerId[];
+  /** Pairs the promised players among themselves, so that they fit on one card. */
+  shouldGroupPromised: boolean;
+}
+
+/** The matches of a round that are still to be dealt, as teams. */
+export interface RoundPlan {
+  round: number;
+  pairs: Pair[];
+}
+
+/**
+ * A fixed schedule is the only way to finish a full cycle without a repeat, but it makes players
+ * wait for a partner who is on court. It is used when the cycle takes at most this many games a
+ * court, which is over four hours. Larger groups are paired from the queue.
+ */
+const MAX_SCHEDULED_GAMES_PER_COURT = 20;
+
+/** Bounds the search. Players further back are paired when a later card is built. */
+const MAX_SEARCHED_PLAYER_COUNT = 32;
+
+function getLastRound(player: Candidate): number {
+  return player.matches[player.matches.length - 1]?.selection.round ?? 0;
+}
+
+/** The latest round while four of its players are still to be dealt, and otherwise the next. */
+function findOpenRound(players: Candidate[], promisedIds: PlayerId[]) {
+  const round = Math.max(1, ...players.map(getLastRound));
+  const units = groupIntoUnits(players.filter((player) => getLastRound(player) < round));
+  const remainingIds = getIds(units.flat());
+  const isOpen =
+    remainingIds.length >= PLAYERS_PER_MATCH &&
+    promisedIds.every((id) => remainingIds.includes(id));
+  return isOpen ? { round, units } : { round: round + 1, units: groupIntoUnits(players) };
+}
+
+function getSchedule({ players, seatedIds }: Roster, round: number, courtCount: number): Pair[] {
+  const cycleGameCount = (players.length * (players.length - 1)) / PLAYERS_PER_MATCH;
+  if (cycleGameCount > MAX_SCHEDULED_GAMES_PER_COURT * courtCount) return [];
+  const seated = compact(seatedIds.map((id) => players.find((player) => player.id === id)));
+  const singles = seated.filter((player) => !player.partnerId);
+  return getScheduledPairs(singles, players.length % PLAYERS_PER_MATCH, round);
+}
+
+/** The promised among `singles`, with the next in the queue if their number is odd. */
+function getPromisedGroup(singles: Candidate[], promisedIds: PlayerId[]): Candidate[] {
+  const [promised, others] = partition(singles, ({ id }) => promisedIds.includes(id));
+  return [...promised, ...others.slice(0, promised.length % 2)];
+}
+
+/**
+ * Plans the rest of the current round from the matches alone, so Undo and sync need no stored
+ * schedule. The fixed schedule applies while it fits the roster; after that a search takes over.
+ */
+export function planRound(roster: Roster, request: RoundRequest): RoundPlan {
+  const { courtCount, promisedIds, shouldGroupPromised } = request;
+  const { round, units } = findOpenRound(roster.players, promisedIds);
+  const schedule = getSchedule(roster, round, courtCount);
+  const roundMatches = roster.recentMatches.filter((match) => match.selection.round === round);
+  const playingUnits = removeByes(units, {
+    round,
+    roundStartStamp: min(roundMatches.map((match) => match.stamps.placement)),
+    promisedIds,
+    scheduledIds: getIds(schedule.flat()),
+  });
+
+  const getPairCost = createPairCost(roster.players.filter((player) => !player.partnerId));
+  const pairSingles = (singles: Candidate[]) => {
+    const scheduledPairs = schedule.filter(
+      (pair) => pair.every((player) => singles.includes(player)) && getPairCost(...pair) === 0,
+    );
+    if (scheduledPairs.flat().length === singles.length) return scheduledPairs;
+    return matchPartners(singles.slice(0, MAX_SEARCHED_PLAYER_COUNT), getPairCost);
+  };
+  const singles = playingUnits.filter((unit) => unit.length === 1).flat();
+  const grouped = shouldGroupPromised ? getPromisedGroup(singles, promisedIds) : [];
+  const lockedPairs = playingUnits.filter((unit) => unit.length === 2);
+  return {
+    round,
+    pairs: [...lockedPairs, ...pairSingles(grouped), ...pairSingles(difference(singles, grouped))],
+  };
+}
