@@ -2,6 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { AppState } from "react-native";
 
 import type { NetworkState } from "@/types/network";
+import { hasResumed } from "@/utils/networkState";
 
 // The reachability check would poll a third-party host. `isConnected` does not depend on it.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -32,12 +33,12 @@ export function subscribeToNetwork(listener: (state: NetworkState) => void): () 
   };
 }
 
-/** Calls `listener` each time the network or the foreground returns: the moments to retry. */
+/** Calls `listener` each time the network or the foreground returns. */
 export function subscribeToResume(listener: () => void): () => void {
   let previous: NetworkState | undefined;
   return subscribeToNetwork((state) => {
-    const { isConnected: wasConnected, isForeground: wasForeground } = previous ?? state;
+    const isResumed = hasResumed(previous ?? state, state);
     previous = state;
-    if ((state.isConnected && !wasConnected) || (state.isForeground && !wasForeground)) listener();
+    if (isResumed) listener();
   });
 }

@@ -15,7 +15,10 @@ import type {
 } from "./records";
 import type { Plan } from "./session";
 
-/** All times in documents are `Timestamp` numbers. */
+/**
+ * Times in documents are `Timestamp` numbers. The exception is `syncedAt`, a server timestamp that
+ * the cloud store adds to player and session documents as a query cursor.
+ */
 type OwnedDocument<T extends SyncedRecord> = Omit<T, "syncState"> & { ownerId: string };
 
 /** `revision` is the head revision of the push that last wrote the document. */
@@ -56,6 +59,20 @@ export type MatchDocument = RevisedDocument<Match> & { status: MatchStatus };
 
 /** `sessions/{sessionId}/partnerLocks/{lockId}` */
 export type PartnerLockDocument = RevisedDocument<PartnerLock>;
+
+/** The documents that one push writes, all with the same revision. */
+export interface SessionPush {
+  session: Omit<SessionDocument, keyof LinkFields>;
+  sessionPlayers: SessionPlayerDocument[];
+  courts: CourtDocument[];
+  partnerLocks: PartnerLockDocument[];
+  matches: MatchDocument[];
+}
+
+export type SessionCollection = Exclude<keyof SessionPush, "session">;
+
+/** Some of a session's documents as they were read, before validation. */
+export type SessionChanges = { session?: unknown } & { [Name in SessionCollection]?: unknown[] };
 
 /** `sessions/{sessionId}/sync/head` */
 export interface HeadDocument {

@@ -1,0 +1,33 @@
+import { getMatchStatus } from "@/engine/records/match";
+import { getQueueDigest } from "@/engine/rotation/queueDigest";
+import type { SessionPush } from "@/types/cloud";
+import type { SyncedRecord, Timestamp } from "@/types/records";
+import type { SessionState } from "@/types/session";
+
+import { getUnsentRecords } from "./unsentRecords";
+
+export function encodeRecord<T extends SyncedRecord>({ syncState, ...fields }: T, ownerId: string) {
+  return { ...fields, ownerId };
+}
+
+/** Encodes the unsent records, and the session document, as the revision after the cursor. */
+export function encodePush(state: SessionState, ownerId: string, now: Timestamp): SessionPush {
+  const records = getUnsentRecords(state);
+  const encode = <T extends SyncedRecord>(record: T) => ({
+    ...encodeRecord(record, ownerId),
+    revision: state.cloud.cursor + 1,
+  });
+
+  return {
+    session: {
+      ...encode(state.session),
+      ...getQueueDigest(state),
+      status: state.session.endedAt === null ? "active" : "ended",
+      updatedAt: now,
+    },
+    sessionPlayers: records.sessionPlayers.map(encode),
+    courts: records.courts.map(encode),
+    partnerLocks: records.partnerLocks.map(encode),
+    matches: records.matches.map((match) => ({ ...encode(match), status: getMatchStatus(match) })),
+  };
+}

@@ -1,0 +1,122 @@
+import { selectHasFullSync, selectLatestSharedUntil } from "@/slices/syncSelectors";
+import { selectSyncStatus, type SyncStatus, syncStatusChanged } from "@/slices/syncSlice";
+import type { AppStore } from "@/store";
+import type { NetworkState } from "@/types/network";
+import { hasResumed } from "@/utils/networkState";
+
+import { type CloudListeners, startCloudListeners } from "./cloudListeners";
+import { createChangeTracker } from "./localChanges";
+import { createLocalStore } from "./localStore";
+import type { SyncContext } from "./syncContext.types";
+import { createSyncScheduler } from "./syncScheduler";
+import { createTaskQueue } from "./taskQueue";
+
+interface SyncOptions extends Omit<SyncContext, "local"> {
+  store: AppStore;
+  ownerId: string;
+}
+
+export interface SyncController {
+  setNetworkState(state: NetworkState): void;
+  stop(): void;
+}
+
+/** Syncs the workspace of `ownerId` on its current plan. Restart it when either changes. */
+export function startSync({ store, ownerId, ...options }: SyncOptions): SyncController {
+  const hasFullSync = selectHasFullSync(store.getState());
+  const local = createLocalStore(store, ownerId);
+  const context: SyncContext = { ...options, local };
+  const queue = createTaskQueue(handleTaskSettled);
+  const scheduler = createSyncScheduler(context, queue, hasFullSync);
+  const tracker = createChangeTracker(local, scheduler, updateStatus);
+  let listeners: CloudListeners | null = null;
+  let network: NetworkState = { isConnected: true, isForeground: true };
+  let isReportedOffline = false;
+
+  function getStatus(): SyncStatus {
+    if (!hasFullSync && selectLatestSharedUntil(store.getState()) <= context.now()) return "off";
+    const connectionState = listeners?.getConnectionState();
+    if (isReportedOffline || connectionState === "down" || queue.hasFailed()) return "paused";
+    const isBusy = connectionState === "connecting" || queue.isBusy() || tracker.hasDelayedPush();
+    return isBusy ? "syncing" : "synced";
+  }
+
+  function updateStatus(): void {
+    if (!local.isOpen()) return;
+    const status = getStatus();
+    if (status !== selectSyncStatus(store.getState())) store.dispatch(syncStatusChanged(status));
+  }
+
+  function handleTaskSettled(isSuccess: boolean): void {
+    if (!local.isOpen()) return;
+    if (isSuccess) isReportedOffline = false;
+    listeners?.refresh();
+    updateStatus();
+  }
+
+  function handleListenerChange(): void {
+    if (listeners?.getConnectionState() === "live") isReportedOffline = false;
+    updateStatus();
+  }
+
+  function handleStoreChange(): void {
+    if (!local.isOpen()) return;
+    tracker.detectChanges();
+    updateStatus();
+  }
+
+  function restartListeners(): void {
+    listeners?.stop();
+    const shouldListen = hasFullSync && network.isForeground && local.isOpen();
+    listeners = shouldListen ? startCloudListeners(context, scheduler, handleListenerChange) : null;
+    updateStatus();
+  }
+
+  async function resume(): Promise<void> {
+    listeners?.stop();
+    listeners = null;
+    await context.cloud.reconnect();
+    queue.retryFailed();
+    restartListeners();
+  }
+
+  /** The server deletes a free account's cloud copies, which the first paid sync must send again. */
+  function verifyCloudCopies(): void {
+    const { sessions, archived } = local.getWorkspace();
+    for (const sessionId of Object.keys({ ...sessions, ...archived })) {
+      if (local.getCloudState(sessionId).cursor === 0) continue;
+      scheduler.markStale(sessionId);
+      scheduler.scheduleSession(sessionId);
+    }
+  }
+
+  if (hasFullSync && local.getWorkspace().syncCursors.sessions === 0) verifyCloudCopies();
+  tracker.detectChanges();
+  restartListeners();
+  const unsubscribeFromStore = store.subscribe(handleStoreChange);
+
+  return {
+    setNetworkState(state) {
+      const previous = network;
+      network = state;
+      if (state.isConnected !== previous.isConnected) isReportedOffline = !state.isConnected;
+      if (previous.isForeground && !state.isForeground) {
+        // Timers stop in the background, and listeners there would only cost reads.
+        tracker.flush();
+        restartListeners();
+      } else if (hasResumed(previous, state)) {
+        void resume();
+      } else {
+        updateStatus();
+      }
+    },
+    stop() {
+      local.close();
+      unsubscribeFromStore();
+      tracker.stop();
+      queue.stop();
+      listeners?.stop();
+      store.dispatch(syncStatusChanged("off"));
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import once from "lodash/once";
+
+import { hasUnsentChanges } from "@/engine/records/unsentChanges";
+import { decodeSessionChanges, decodeSessionListings } from "@/engine/sync/decodeDocuments";
+import { encodePush } from "@/engine/sync/encodeDocuments";
+import { createEmptySessionState } from "@/engine/sync/mergeSession";
+import { hasRepairedMatch, preparePush } from "@/engine/sync/preparePush";
+import { markSessionUnsent } from "@/engine/sync/unsentRecords";
+import type { SessionId } from "@/types/records";
+
+import type { SyncContext } from "./syncContext.types";
+
+const MAX_PUSH_ATTEMPTS = 5;
+
+/** The head is read before the records, so the cursor never passes a record that was not seen. */
+async function pullSession({ local, cloud }: SyncContext, sessionId: SessionId): Promise<void> {
+  const { cursor } = local.getCloudState(sessionId);
+  const revision = await cloud.readRevision(sessionId);
+  if (revision === cursor) return;
+  if (revision < cursor) {
+    local.updateSession(sessionId, markSessionUnsent);
+    return;
+  }
+
+  const changes = await cloud.readChanges(sessionId, cursor);
+  const [newListing] = cursor === 0 ? decodeSessionListings([changes.session]) : [];
+  const state = local.getSession(sessionId) ?? (newListing && createEmptySessionState(newListing));
+  if (state) local.mergeSession(state, decodeSessionChanges(changes), { cursor: revision });
+}
+
+/** Returns false if another device has pushed since this one last pulled. */
+async function pushSession(context: SyncContext, sessionId: SessionId): Promise<boolean> {
+  const { local, cloud } = context;
+  const state = local.getSession(sessionId);
+  if (!state || !hasUnsentChanges(state)) return true;
+
+  const preparedState = local.updateSession(sessionId, preparePush);
+  if (hasRepairedMatch(state, preparedState)) context.onRepair();
+  const push = encodePush(preparedState, local.ownerId, context.now());
+  if (!(await cloud.commitPush(push))) return false;
+
+  // Merging what was sent cleans each record, unless it was edited while the push was in flight.
+  const currentState = local.getSession(sessionId);
+  const cursor = push.session.revision;
+  if (currentState) local.mergeSession(currentState, decodeSessionChanges(push), { cursor });
+  return true;
+}
+
+/** Pushes the session's unsent changes. `isStale` pulls first, even with nothing to push. */
+export function syncSession(
+  context: SyncContext,
+  sessionId: SessionId,
+  isStale: boolean,
+): Promise<void> {
+  const pushContext = { ...context, onRepair: once(context.onRepair) };
+  return context.local.runWithSession(sessionId, async () => {
+    for (let attempt = 1; attempt <= MAX_PUSH_ATTEMPTS; attempt += 1) {
+      if (isStale || attempt > 1) await pullSession(context, sessionId);
+      if (await pushSession(pushContext, sessionId)) return;
+    }
+    throw new Error(`Push of session ${sessionId} was stale ${MAX_PUSH_ATTEMPTS} times`);
+  });
+}
