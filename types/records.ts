@@ -74,6 +74,8 @@ export interface Attendance {
   joinIndex: number;
   /** Added to games played in the priority order, so a latecomer gets no catch-up games. */
   gamesCredit: number;
+  /** Previous values of `joinedAt`, oldest first, so that a break is not counted as a wait. */
+  earlierJoinTimes: Timestamp[];
 }
 
 /** A player's part in one session. Its id is the player's id. Spectators can read it. */
@@ -165,6 +167,8 @@ export interface Match extends SyncedRecord, Lineup {
   /** For a substitution, the first match of the chain. One match per chain keeps a result. */
   originalId: MatchId | null;
   placement: Placement;
+  /** How often the match has gone on court. A merge takes the placement with the higher count. */
+  startCount: number;
   liveScore: Score;
   result: MatchResult | null;
 }
@@ -194,4 +198,6 @@ export interface FixtureRef {
   bracketId: string;
   round: number;
   index: number;
+  /** The indexes in `Bracket.teams` of team A and team B. */
+  teamIndexes: [number, number];
 }

@@ -1,0 +1,15 @@
+import type { QueueSource } from "@/types/board";
+import type { PlayerId } from "@/types/records";
+
+type RosterSource = Pick<QueueSource, "sessionPlayers">;
+
+export function isCheckedIn(source: RosterSource, playerId: PlayerId): boolean {
+  return source.sessionPlayers[playerId]?.attendance.status === "checkedIn";
+}
+
+/** The count that the free limit applies to. A player on a break keeps their spot. */
+export function getPresentCount(source: RosterSource): number {
+  return Object.values(source.sessionPlayers).filter(
+    (player) => player.attendance.status !== "checkedOut",
+  ).length;
+}

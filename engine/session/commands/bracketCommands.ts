@@ -1,0 +1,72 @@
+import { MAX_BRACKET_TEAMS, MIN_BRACKET_TEAMS } from "@/engine/bracket/limits";
+import { assertFeatureAllowed } from "@/engine/plan/limits";
+import { getPlayerIds } from "@/engine/records/match";
+import { RuleError } from "@/engine/RuleError";
+import type { Bracket, BracketTeam, FixtureRef, PlayerId, Stamp } from "@/types/records";
+import type { SessionState } from "@/types/session";
+import { isCheckedIn } from "../attendance";
+import { getJustCalledMatches } from "../justCalledMatches";
+import { discardMatches } from "../placement";
+import type { CommandHandler } from "./handler.types";
+import { startPlay, updateSessionRecord } from "./sessionCommands";
+
+function updateTeams(
+  state: SessionState,
+  teamIndexes: number[],
+  updateTeam: (team: BracketTeam) => BracketTeam,
+  stamp: Stamp,
+): SessionState {
+  const { bracket } = state.session;
+  if (!bracket) throw new RuleError("notFound", "The bracket has been closed.");
+  const teams = bracket.teams.map((team, index) =>
+    teamIndexes.includes(index) ? updateTeam(team) : team,
+  );
+  return updateSessionRecord(state, { bracket: { ...bracket, teams } }, stamp);
+}
+
+export const startBracket: CommandHandler<"startBracket"> = (state, input, context) => {
+  assertFeatureAllowed(context.plan, "brackets");
+  if (state.session.bracket) throw new RuleError("notAllowed", "Close the current bracket first.");
+  if (input.teams.length < MIN_BRACKET_TEAMS || input.teams.length > MAX_BRACKET_TEAMS) {
+    const message = `A bracket takes ${MIN_BRACKET_TEAMS} to ${MAX_BRACKET_TEAMS} teams.`;
+    throw new RuleError("invalidInput", message);
+  }
+  const playerIds = new Set(input.teams.flat().filter((id) => isCheckedIn(state, id)));
+  if (playerIds.size !== input.teams.length * 2) {
+    throw new RuleError("invalidInput", "Every player must be checked in and on one team only.");
+  }
+
+  const bracket: Bracket = {
+    id: context.stamp,
+    format: input.format,
+    teams: input.teams.map((team) => ({ playerIds: team, isWithdrawn: false })),
+  };
+  // Courts fill as soon as the roster is done, so a bracket set up right afterwards would wait a game.
+  const preemptedMatches = getJustCalledMatches(state, context.now).filter((match) =>
+    getPlayerIds(match).some((playerId) => playerIds.has(playerId)),
+  );
+  const nextState = discardMatches(startPlay(state, {}, context), preemptedMatches, context.stamp);
+  return updateSessionRecord(nextState, { bracket }, context.stamp);
+};
+
+export const withdrawTeam: CommandHandler<"withdrawTeam"> = (state, { teamIndex }, { stamp }) =>
+  updateTeams(state, [teamIndex], (team) => ({ ...team, isWithdrawn: true }), stamp);
+
+export const closeBracket: CommandHandler<"closeBracket"> = (state, _input, { stamp }) =>
+  updateSessionRecord(state, { bracket: null }, stamp);
+
+/** A substitute stays on the team for its later bracket matches. */
+export function replaceBracketPlayer(
+  state: SessionState,
+  fixture: FixtureRef,
+  { outgoingId, incomingId }: { outgoingId: PlayerId; incomingId: PlayerId },
+  stamp: Stamp,
+): SessionState {
+  if (state.session.bracket?.id !== fixture.bracketId) return state;
+  const getReplacement = (playerId: PlayerId) => (playerId === outgoingId ? incomingId : playerId);
+  const updateTeam = (team: BracketTeam): BracketTeam => ({
+    ...team,
+    playerIds: [getReplacement(team.playerIds[0]), getReplacement(team.playerIds[1])],
+  });
+  return updateTeams(state, fixture.teamIndexes, updateTeam, stamp);
+}
