@@ -1,20 +1,17 @@
 import { useSyncExternalStore } from "react";
 
 import type { Timestamp } from "@/types/records";
-import { SECOND_MS } from "@/utils/time";
+import { getMsToNextSecond } from "@/utils/time";
 
 const listeners = new Set<() => void>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 // Each tick is aligned to the system clock, because an interval drifts and then skips a second.
 function scheduleTick() {
-  timer = setTimeout(
-    () => {
-      scheduleTick();
-      listeners.forEach((listener) => listener());
-    },
-    SECOND_MS - (Date.now() % SECOND_MS),
-  );
+  timer = setTimeout(() => {
+    scheduleTick();
+    listeners.forEach((listener) => listener());
+  }, getMsToNextSecond(Date.now()));
 }
 
 function subscribeToTicks(listener: () => void) {

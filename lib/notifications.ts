@@ -3,7 +3,11 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import type { PushRegistration, TimeUpNotification } from "./notifications.types";
+import type {
+  NotificationTapListener,
+  PushRegistration,
+  TimeUpNotification,
+} from "./notifications.types";
 
 // Android fixes a channel's sound and importance when the channel is first created.
 const CHANNELS = {
@@ -32,6 +36,22 @@ export async function requestNotificationPermission(): Promise<boolean> {
     ios: { allowAlert: true, allowSound: true },
   });
   return granted;
+}
+
+export async function hasNotificationPermission(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
+/** Reports each tapped notification's data once, including the tap that launched the app. */
+export function subscribeToNotificationTaps(listener: NotificationTapListener): () => void {
+  const handleResponse = (response: Notifications.NotificationResponse) => {
+    Notifications.clearLastNotificationResponse();
+    listener(response.notification.request.content.data ?? {});
+  };
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
 }
 
 /** Resolves to the device's FCM or APNs token, or to null where there is none, as in Expo Go. */

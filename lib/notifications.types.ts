@@ -11,3 +11,5 @@ export interface TimeUpNotification {
   deliverAt: Timestamp;
   hasSound: boolean;
 }
+
+export type NotificationTapListener = (data: Record<string, unknown>) => void;

@@ -20,3 +20,7 @@ export function formatMinutes(durationMs: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
+
+export function getMsToNextSecond(now: number): number {
+  return SECOND_MS - (now % SECOND_MS);
+}

@@ -1,0 +1,36 @@
+import { StyleSheet } from "react-native";
+import { shallowEqual } from "react-redux";
+
+import { Note } from "@/components/ui/Note";
+import { getCourtsToHold } from "@/engine/session/holdOffer";
+import { useSessionSelector } from "@/hooks/useStore";
+import type { Timestamp } from "@/types/records";
+import type { Plan } from "@/types/session";
+
+import type { BoardHandlers } from "./live.types";
+
+interface HoldOfferProps extends Pick<BoardHandlers, "onCommands"> {
+  plan: Plan;
+  now: Timestamp;
+}
+
+export function HoldOffer({ plan, now, onCommands }: HoldOfferProps) {
+  const courtIds = useSessionSelector((state) => getCourtsToHold(state, plan, now), shallowEqual);
+  if (courtIds.length === 0) return null;
+
+  const holdCourts = () =>
+    onCommands(...courtIds.map((courtId) => ({ type: "holdCourt" as const, courtId })));
+  return (
+    <Note
+      tone="green"
+      icon="shuffle"
+      message="Groups only mix if one court waits for another."
+      action={{ label: "Hold to mix", onPress: holdCourts }}
+      style={styles.offer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { borderRadius: 0 },
+});

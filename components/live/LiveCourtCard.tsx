@@ -1,0 +1,87 @@
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+
+import { CourtCard } from "@/components/court/CourtCard";
+import { Button } from "@/components/ui/Button";
+import { useCommand } from "@/hooks/useCommand";
+import { useAppDispatch, useSessionSelector } from "@/hooks/useStore";
+import { upgradeOpened } from "@/slices/upgradeSlice";
+import type { PlayerId } from "@/types/records";
+import type { PlayerNames } from "@/utils/playerNames";
+
+import type { CourtEntry } from "./boardItems";
+import type { BoardHandlers } from "./live.types";
+
+interface LiveCourtCardProps extends CourtEntry, BoardHandlers {
+  names: PlayerNames;
+  onPlayerPress: (playerId: PlayerId) => void;
+}
+
+/** The organizer's court card. It alone subscribes to its match, so a score tap re-renders one card. */
+export const LiveCourtCard = memo(function LiveCourtCard({
+  court,
+  matchId,
+  isOverPlanLimit,
+  note,
+  names,
+  onPlayerPress,
+  onOpenSheet,
+  onCommands,
+}: LiveCourtCardProps) {
+  const match = useSessionSelector((state) => (matchId ? state.liveMatches[matchId] : undefined));
+  const dispatch = useAppDispatch();
+  const runCommand = useCommand();
+
+  const renderAction = () => {
+    if (match) {
+      return (
+        <Button
+          label="Finish match"
+          isCompact
+          onPress={() => onOpenSheet({ type: "finish", matchId: match.id })}
+        />
+      );
+    }
+    if (isOverPlanLimit) {
+      return (
+        <Button
+          label="Upgrade"
+          variant="upgrade"
+          isCompact
+          onPress={() => dispatch(upgradeOpened("extraCourts"))}
+        />
+      );
+    }
+    if (court.status === "open") return null;
+    return (
+      <Button
+        label={court.status === "held" ? "Play now" : "Resume"}
+        variant="secondary"
+        isCompact
+        onPress={() => onCommands({ type: "resumeCourt", courtId: court.id })}
+      />
+    );
+  };
+
+  return (
+    <CourtCard
+      court={court}
+      match={match}
+      names={names}
+      note={note}
+      isOverPlanLimit={isOverPlanLimit}
+      action={renderAction()}
+      onCourtPress={() => onOpenSheet({ type: "court", courtId: court.id })}
+      onPlayerPress={onPlayerPress}
+      onScoreAdjust={
+        match &&
+        ((side, delta) => runCommand({ type: "adjustScore", matchId: match.id, side, delta }))
+      }
+      style={styles.card}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

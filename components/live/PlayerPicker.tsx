@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { PlayerSeat } from "@/components/match/PlayerSeat";
+import { SearchField } from "@/components/ui/SearchField";
+import { Text } from "@/components/ui/Text";
+import { getDisplayNames } from "@/engine/roster/displayNames";
+import { getNameKey } from "@/engine/roster/nameKey";
+import { useLineupState } from "@/hooks/useLineupState";
+import type { PlayerId } from "@/types/records";
+import { getPlayerName } from "@/utils/playerNames";
+
+import { getPlayerLocations } from "./playerLocations";
+
+const MIN_SEARCHABLE_COUNT = 9;
+// A sheet's content is not virtualized.
+const MAX_ROW_COUNT = 30;
+
+interface PlayerPickerProps {
+  playerIds: PlayerId[];
+  onPick: (playerId: PlayerId) => void;
+}
+
+export function PlayerPicker({ playerIds, onPick }: PlayerPickerProps) {
+  const [query, setQuery] = useState("");
+  const state = useLineupState();
+  const names = getDisplayNames(state.sessionPlayers);
+  const locations = getPlayerLocations(state);
+  const queryKey = getNameKey(query);
+  const matchingIds = playerIds.filter((id) =>
+    getNameKey(getPlayerName(names, id).text).includes(queryKey),
+  );
+
+  return (
+    <>
+      {playerIds.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchField label="Search players" value={query} onChangeText={setQuery} />
+      )}
+      <View>
+        {matchingIds.slice(0, MAX_ROW_COUNT).map((playerId) => (
+          <PlayerSeat
+            key={playerId}
+            playerId={playerId}
+            names={names}
+            description={locations.get(playerId)}
+            trailing={
+              <Text variant="detail" isMuted>
+                {locations.get(playerId)}
+              </Text>
+            }
+            onPlayerPress={onPick}
+          />
+        ))}
+      </View>
+      {matchingIds.length === 0 && (
+        <Text isMuted isCentered>
+          Nobody by that name is available.
+        </Text>
+      )}
+      {matchingIds.length > MAX_ROW_COUNT && (
+        <Text variant="detail" isMuted isCentered>
+          Search to find {matchingIds.length - MAX_ROW_COUNT} more.
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,140 @@
+import chunk from "lodash/chunk";
+import keyBy from "lodash/keyBy";
+import sortBy from "lodash/sortBy";
+
+import { getPlayerIds, PLAYERS_PER_MATCH } from "@/engine/records/match";
+import { getDisplayNames } from "@/engine/roster/displayNames";
+import { explainUnmatchable, findUnmatchablePlayers } from "@/engine/rotation/explain";
+import { getQueueDigest } from "@/engine/rotation/queueDigest";
+import { estimateWaits, type WaitEstimate } from "@/engine/rotation/waitEstimates";
+import { isHoldWaiting } from "@/engine/session/courtHolds";
+import { getUsableCourts, getVisibleCourts } from "@/engine/session/courts";
+import { getAvailableIds, getMatchesOnCourt } from "@/engine/session/queue";
+import type { QueueCard, QueueSlot } from "@/types/board";
+import type { Court, Match, MatchId, PlayerId, Timestamp } from "@/types/records";
+import type { Plan, SessionState } from "@/types/session";
+import { getPlayerName } from "@/utils/playerNames";
+
+export interface CourtEntry {
+  court: Court;
+  matchId: MatchId | undefined;
+  isOverPlanLimit: boolean;
+  /** Who leaves after this game, or why an open court is empty. */
+  note: string | undefined;
+}
+
+/** A slot in the queue. "Up first" and "Up next" are listed even while they have no card. */
+export interface QueueEntry {
+  slot: QueueSlot;
+  card: QueueCard | undefined;
+}
+
+export type BoardItem = { key: string } & (
+  | { type: "courts"; entries: CourtEntry[]; columnCount: number }
+  | ({ type: "card" } & QueueEntry)
+  | { type: "heading" | "warning"; text: string }
+  | { type: "waiting"; estimate: WaitEstimate }
+  | { type: "break"; playerId: PlayerId }
+);
+
+function explainOpenCourt(state: SessionState): string {
+  if (state.session.isLastGames) return "No more matches start";
+  if (isHoldWaiting(state)) return "Waiting for the next court to finish";
+  const missingCount = PLAYERS_PER_MATCH - getAvailableIds(state).length;
+  if (missingCount > 0)
+    return `Needs ${missingCount} more ${missingCount === 1 ? "player" : "players"}`;
+  return state.session.mode === "roundRobinIndividual"
+    ? "Waiting for the round to finish"
+    : "Waiting for players";
+}
+
+function describeLeavers(state: SessionState, match: Match): string | undefined {
+  const sentences = getPlayerIds(match).flatMap((playerId) => {
+    const player = state.sessionPlayers[playerId];
+    if (!player || player.attendance.status === "checkedIn") return [];
+    const action = player.attendance.status === "onBreak" ? "takes a break" : "leaves";
+    return [`${player.name} ${action} after this game.`];
+  });
+  return sentences.join(" ") || undefined;
+}
+
+export function getCourtItems(state: SessionState, plan: Plan, columnCount: number): BoardItem[] {
+  const matchesByCourt = keyBy(getMatchesOnCourt(state), "placement.courtId");
+  const usableCourts = getUsableCourts(state.courts, plan);
+  const openCourtNote = explainOpenCourt(state);
+  const entries = getVisibleCourts(state.courts).map((court): CourtEntry => {
+    const match = matchesByCourt[court.id];
+    const isOverPlanLimit = !usableCourts.includes(court);
+    const emptyNote = court.status === "open" && !isOverPlanLimit ? openCourtNote : undefined;
+    return {
+      court,
+      matchId: match?.id,
+      isOverPlanLimit,
+      note: match ? describeLeavers(state, match) : emptyNote,
+    };
+  });
+  return chunk(entries, columnCount).map((rowEntries, index) => ({
+    type: "courts",
+    key: `courts/${index}`,
+    entries: rowEntries,
+    columnCount,
+  }));
+}
+
+/** Splits the queue into the entries that stay in view and the rest. */
+export function getQueueEntries(cards: QueueCard[]): {
+  pinned: QueueEntry[];
+  others: QueueEntry[];
+} {
+  const returnedCard = cards.find(
+    ({ slot, match }) => slot === "blocked" && match.placement.isReturned,
+  );
+  const pinned = (["upFirst", "upNext"] as const).map((slot): QueueEntry => ({
+    slot,
+    card: cards.find((card) => card.slot === slot),
+  }));
+  if (returnedCard) pinned.unshift({ slot: "blocked", card: returnedCard });
+  const otherCards = cards.filter((card) => !pinned.some((entry) => entry.card === card));
+  return { pinned, others: otherCards.map((card) => ({ slot: card.slot, card })) };
+}
+
+export function getCardItems(entries: QueueEntry[]): BoardItem[] {
+  return entries.map((entry, index) => ({ type: "card", key: `card/${index}`, ...entry }));
+}
+
+export function createSection(title: string, items: BoardItem[]): BoardItem[] {
+  return items.length === 0 ? [] : [{ type: "heading", key: title, text: title }, ...items];
+}
+
+/** The waiting list, followed by the players on a break. */
+export function getPlayerItems(state: SessionState, plan: Plan, now: Timestamp): BoardItem[] {
+  const names = getDisplayNames(state.sessionPlayers);
+  const waitSource = {
+    ...getQueueDigest(state),
+    courts: getUsableCourts(state.courts, plan),
+    matches: Object.values(state.liveMatches),
+    isLastGames: state.session.isLastGames,
+  };
+  const warningItems = findUnmatchablePlayers(state).map((playerId): BoardItem => ({
+    type: "warning",
+    key: `warning/${playerId}`,
+    text: explainUnmatchable(getPlayerName(names, playerId).text),
+  }));
+  const waitingItems = estimateWaits(waitSource, now).map((estimate): BoardItem => ({
+    type: "waiting",
+    key: `waiting/${estimate.position}`,
+    estimate,
+  }));
+  const playersOnBreak = Object.values(state.sessionPlayers).filter(
+    ({ attendance }) => attendance.status === "onBreak",
+  );
+  const breakItems = sortBy(playersOnBreak, "name").map(({ id }): BoardItem => ({
+    type: "break",
+    key: `break/${id}`,
+    playerId: id,
+  }));
+  return [
+    ...createSection("Waiting list", [...warningItems, ...waitingItems]),
+    ...createSection("On a break", breakItems),
+  ];
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import type { PlayerId, Teams, TeamSide } from "@/types/records";
+
+import { VsRule } from "./VsRule";
+
+interface TeamColumnsProps {
+  teams: Teams;
+  renderTeam: (playerIds: PlayerId[], side: TeamSide) => ReactNode;
+}
+
+/** Lays out two teams on either side of the net. With large system text it stacks them. */
+export function TeamColumns({ teams, renderTeam }: TeamColumnsProps) {
+  const isSideBySide = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
+
+  return (
+    <View style={[styles.teams, isSideBySide && styles.row]}>
+      <View style={isSideBySide && styles.column}>{renderTeam(teams.teamA, "A")}</View>
+      <VsRule isVertical={isSideBySide} />
+      <View style={isSideBySide && styles.column}>{renderTeam(teams.teamB, "B")}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  teams: { gap: SPACING.xs },
+  row: { flexDirection: "row" },
+  column: { flex: 1 },
+});

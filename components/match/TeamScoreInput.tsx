@@ -1,0 +1,116 @@
+import range from "lodash/range";
+import { StyleSheet, View } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { Icon } from "@/components/ui/Icon";
+import { Stepper } from "@/components/ui/Stepper";
+import { TextField } from "@/components/ui/TextField";
+import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from "@/constants/layout";
+import { TYPOGRAPHY } from "@/constants/typography";
+import { useTheme } from "@/context/ThemeContext";
+import { MAX_SCORE } from "@/engine/scoring/score";
+import type { PlayerId } from "@/types/records";
+import { formatTeamName, getPlayerName, type PlayerNames } from "@/utils/playerNames";
+
+import { PlayerName } from "./PlayerName";
+
+interface TeamScoreInputProps {
+  playerIds: PlayerId[];
+  names: PlayerNames;
+  text: string;
+  /** `text` as a number, or NaN. */
+  points: number;
+  targetScore: number;
+  /** Null while the two scores are not a valid result. */
+  outcome: "won" | "lost" | null;
+  onTextChange: (text: string) => void;
+  onChipPress: (points: number) => void;
+}
+
+/** One team's score, entered by chip, stepper or keypad. */
+export function TeamScoreInput({
+  playerIds,
+  names,
+  text,
+  points,
+  targetScore,
+  outcome,
+  onTextChange,
+  onChipPress,
+}: TeamScoreInputProps) {
+  const { colors, tones } = useTheme();
+  const teamName = formatTeamName(names, playerIds);
+  const isWinner = outcome === "won";
+  const teamColors = isWinner
+    ? { backgroundColor: tones.green.fill, borderColor: tones.green.accent }
+    : { backgroundColor: colors.inset, borderColor: colors.inset };
+
+  return (
+    <View role="group" aria-label={teamName} style={styles.column}>
+      <View style={[styles.team, teamColors]}>
+        <View style={styles.names}>
+          {playerIds.map((playerId) => (
+            <PlayerName key={playerId} name={getPlayerName(names, playerId)} />
+          ))}
+        </View>
+        {isWinner && <Icon name="trophy" size={18} color={tones.green.text} />}
+      </View>
+      <Stepper
+        label={`score for ${teamName}`}
+        value={points || 0}
+        min={0}
+        max={MAX_SCORE}
+        onChange={(value) => onTextChange(String(value))}
+      >
+        <TextField
+          label={`Score for ${teamName}`}
+          isLabelHidden
+          value={text}
+          onChangeText={onTextChange}
+          inputMode="numeric"
+          // Gives the iOS number pad a Done button.
+          enterKeyHint="done"
+          maxLength={3}
+          selectTextOnFocus
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.field}
+          inputStyle={styles.input}
+        />
+      </Stepper>
+      <View style={styles.chips}>
+        {range(targetScore + 1).map((chipPoints) => (
+          <Chip
+            key={chipPoints}
+            role="button"
+            label={String(chipPoints)}
+            isSelected={chipPoints === points && (points > 0 || outcome !== null)}
+            onPress={() => onChipPress(chipPoints)}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: SPACING.sm },
+  team: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+    borderWidth: 2,
+    borderRadius: RADIUS.control,
+  },
+  names: { flex: 1, gap: 2 },
+  field: { flex: 1 },
+  input: { ...TYPOGRAPHY.score, fontSize: 22, paddingHorizontal: 0, textAlign: "center" },
+  chips: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: SPACING.xs,
+  },
+  chip: { width: "31.8%", paddingHorizontal: 0 },
+});

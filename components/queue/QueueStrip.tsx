@@ -1,0 +1,120 @@
+import { StyleSheet, View } from "react-native";
+
+import { CardNote } from "@/components/match/CardNote";
+import { PlayerName } from "@/components/match/PlayerName";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from "@/constants/layout";
+import { useTheme } from "@/context/ThemeContext";
+import { hasOpenSeats } from "@/engine/records/match";
+import type { QueueCard, QueueSlot } from "@/types/board";
+import type { PlayerId, Teams } from "@/types/records";
+import { getPlayerName, type PlayerNames } from "@/utils/playerNames";
+
+import {
+  describeLineup,
+  formatOpenSeats,
+  getCardNote,
+  getCardSubtitle,
+  getEmptyCardMessage,
+  QUEUE_SLOTS,
+} from "./cardText";
+
+interface QueueStripProps {
+  slot: QueueSlot;
+  card: QueueCard | undefined;
+  names: PlayerNames;
+  onCardPress: (card: QueueCard) => void;
+}
+
+const TEXT_PROPS = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
+
+function CompactLineup({ teams, names }: { teams: Teams; names: PlayerNames }) {
+  const renderNames = (playerIds: PlayerId[]) =>
+    playerIds.map((playerId, index) => (
+      <PlayerName
+        key={index}
+        name={getPlayerName(names, playerId)}
+        variant="label"
+        {...TEXT_PROPS}
+      />
+    ));
+
+  if (hasOpenSeats(teams)) {
+    return (
+      <View style={styles.fill}>
+        <View style={[styles.row, styles.namedSeats]}>{renderNames(teams.teamA)}</View>
+        <Text variant="caption" isMuted {...TEXT_PROPS}>
+          {formatOpenSeats(teams)}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.fill, styles.row]}>
+      <View style={styles.fill}>{renderNames(teams.teamA)}</View>
+      <Text variant="caption" isMuted {...TEXT_PROPS}>
+        VS
+      </Text>
+      <View style={[styles.fill, styles.trailingTeam]}>{renderNames(teams.teamB)}</View>
+    </View>
+  );
+}
+
+/** A queue card reduced to two lines, for the dock on a phone. */
+export function QueueStrip({ slot, card, names, onCardPress }: QueueStripProps) {
+  const { title, tone } = QUEUE_SLOTS[slot];
+  const { accent, fill } = useTheme().tones[tone];
+  const heading = (
+    <View style={styles.heading}>
+      <Text variant="bodyStrong" tone={tone} {...TEXT_PROPS} style={styles.title}>
+        {title}
+      </Text>
+      {card && (
+        <Text variant="caption" tone={tone} {...TEXT_PROPS}>
+          {getCardSubtitle(card)}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={title}
+      style={[styles.strip, { backgroundColor: fill, borderLeftColor: accent }]}
+    >
+      {card ? (
+        <Touchable
+          aria-label={`${title} details: ${describeLineup(card.match, names)}`}
+          onPress={() => onCardPress(card)}
+        >
+          <View style={[styles.row, styles.content, styles.target]}>
+            {heading}
+            <CompactLineup teams={card.match} names={names} />
+          </View>
+          <CardNote message={getCardNote(card, names)} />
+        </Touchable>
+      ) : (
+        <View style={[styles.row, styles.content]}>
+          {heading}
+          <Text variant="detail" isMuted {...TEXT_PROPS} style={styles.fill}>
+            {getEmptyCardMessage(slot)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { borderLeftWidth: 3 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  content: { paddingLeft: 9, paddingRight: SPACING.md, paddingVertical: 6 },
+  target: { minHeight: MIN_TARGET_SIZE },
+  heading: { width: "27%" },
+  title: { fontWeight: "800" },
+  fill: { flex: 1 },
+  namedSeats: { gap: SPACING.lg },
+  trailingTeam: { alignItems: "flex-end" },
+});
