@@ -1,8 +1,12 @@
-import { MAX_BRACKET_TEAMS, MIN_BRACKET_TEAMS } from "@/engine/bracket/limits";
+import {
+  createBracket,
+  MAX_BRACKET_TEAMS,
+  MIN_BRACKET_TEAMS,
+} from "@/engine/bracket/createBracket";
 import { assertFeatureAllowed } from "@/engine/plan/limits";
 import { getPlayerIds } from "@/engine/records/match";
 import { RuleError } from "@/engine/RuleError";
-import type { Bracket, BracketTeam, FixtureRef, PlayerId, Stamp } from "@/types/records";
+import type { BracketTeam, FixtureRef, PlayerId, Stamp } from "@/types/records";
 import type { SessionState } from "@/types/session";
 import { isCheckedIn } from "../attendance";
 import { getJustCalledMatches } from "../justCalledMatches";
@@ -36,11 +40,7 @@ export const startBracket: CommandHandler<"startBracket"> = (state, input, conte
     throw new RuleError("invalidInput", "Every player must be checked in and on one team only.");
   }
 
-  const bracket: Bracket = {
-    id: context.stamp,
-    format: input.format,
-    teams: input.teams.map((team) => ({ playerIds: team, isWithdrawn: false })),
-  };
+  const bracket = createBracket(context.stamp, input.format, input.teams);
   // Courts fill as soon as the roster is done, so a bracket set up right afterwards would wait a game.
   const preemptedMatches = getJustCalledMatches(state, context.now).filter((match) =>
     getPlayerIds(match).some((playerId) => playerIds.has(playerId)),
