@@ -104,6 +104,7 @@ export const GRADIENTS = {
   wordmark: ["#FF6B6B", "#4ECDC4", "#45B7D1"],
   upgrade: ["#FF9F43", "#EE5A24"],
   tabLine: ["#1877F2", "#8B5CF6", "#F59E0B", "#10B981", "#EF4444"],
+  resultsImage: ["#0A1834", "#0B0C10"],
   gold: ["#FFD700", "#FFA500"],
   silver: ["#C0C0C0", "#E8E8E8"],
   bronze: ["#CD7F32", "#E9967A"],

@@ -22,6 +22,7 @@ export const accountSlice = createSlice({
       state.isSignInExpired = false;
     },
     signedOut: () => initialState,
+    accountDeleted: () => initialState,
     /** The payload is the uid that Firebase Authentication reports, or null. */
     authUserReported(state, action: PayloadAction<string | null>) {
       state.isSignInExpired = state.user !== null && state.user.uid !== action.payload;
@@ -33,5 +34,5 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, authUserReported } = accountSlice.actions;
+export const { signedIn, signedOut, accountDeleted, authUserReported } = accountSlice.actions;
 export const { selectUser, selectIsSignInExpired } = accountSlice.selectors;

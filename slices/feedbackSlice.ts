@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Callables } from "@/types/cloud";
 
+import { accountDeleted } from "./accountSlice";
+
 export type Feedback = Callables["sendFeedback"]["request"];
 
 interface FeedbackState {
@@ -24,17 +26,22 @@ export const feedbackSlice = createSlice({
       state.outbox.push(action.payload);
       state.draft = "";
     },
-    feedbackDequeued(state, { payload: id }: PayloadAction<string>) {
-      state.outbox = state.outbox.filter((feedback) => feedback.id !== id);
+    feedbackSent(state, { payload }: PayloadAction<Feedback>) {
+      state.outbox = state.outbox.filter(({ id }) => id !== payload.id);
     },
-    feedbackCleared: () => initialState,
+    /** Moves the message back into the form, so that its text is not lost. */
+    feedbackRefused(state, { payload }: PayloadAction<Feedback>) {
+      state.outbox = state.outbox.filter(({ id }) => id !== payload.id);
+      state.draft = `${payload.message}\n\n${state.draft}`.trim();
+    },
   },
+  extraReducers: (builder) => builder.addCase(accountDeleted, () => initialState),
   selectors: {
     selectFeedbackDraft: (state) => state.draft,
     selectFeedbackOutbox: (state) => state.outbox,
   },
 });
 
-export const { feedbackDraftChanged, feedbackQueued, feedbackDequeued, feedbackCleared } =
+export const { feedbackDraftChanged, feedbackQueued, feedbackSent, feedbackRefused } =
   feedbackSlice.actions;
 export const { selectFeedbackDraft, selectFeedbackOutbox } = feedbackSlice.selectors;

@@ -4,7 +4,7 @@ import type { Entitlement } from "@/types/cloud";
 import type { Timestamp } from "@/types/records";
 import type { Plan } from "@/types/session";
 
-import type { AccountState } from "./accountSlice";
+import { accountDeleted, type AccountState } from "./accountSlice";
 
 const OFFLINE_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
 
@@ -55,6 +55,10 @@ export const planSlice = createSlice({
       if (state.server && isStale(state.server.entitlement, now)) state.server = null;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(accountDeleted, (state) => {
+      state.server = null;
+    }),
 });
 
 export const { storeEntitlementReceived, serverEntitlementReceived, planClockTicked } =

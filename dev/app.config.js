@@ -1,0 +1,3 @@
+const createAppConfig = require("../app.config");
+
+module.exports = (context) => ({ ...createAppConfig(context), name: "Fairfour (dev)" });

@@ -1,0 +1,63 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Suspense } from "react";
+
+import { SpectatorScreen } from "@/screens/SpectatorScreen";
+import { SpectatorTvScreen } from "@/screens/SpectatorTvScreen";
+
+import { createLazyComponent } from "./createLazyComponent";
+import { isOrganizerRoute } from "./linking";
+import type { RootStackParamList } from "./routes.types";
+import { ScreenBoundary } from "./ScreenBoundary";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const OrganizerHosts = createLazyComponent("OrganizerHosts");
+const SessionGate = createLazyComponent("SessionGate");
+const HomeScreen = createLazyComponent("HomeScreen");
+const NewSessionScreen = createLazyComponent("NewSessionScreen");
+const SessionTabs = createLazyComponent("SessionTabs");
+const RosterImportScreen = createLazyComponent("RosterImportScreen");
+const SummaryScreen = createLazyComponent("SummaryScreen");
+const BracketScreen = createLazyComponent("BracketScreen");
+const FullScreenScreen = createLazyComponent("FullScreenScreen");
+const PlayerRecordsScreen = createLazyComponent("PlayerRecordsScreen");
+const SettingsScreen = createLazyComponent("SettingsScreen");
+const SignInScreen = createLazyComponent("SignInScreen");
+const HelpScreen = createLazyComponent("HelpScreen");
+
+export function RootStack() {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => (
+        <>
+          {children}
+          <Suspense>{state.routes.some(isOrganizerRoute) && <OrganizerHosts />}</Suspense>
+        </>
+      )}
+      screenLayout={({ route: { params }, children }) => (
+        <ScreenBoundary>
+          {params && "sessionId" in params ? (
+            <SessionGate sessionId={params.sessionId}>{children}</SessionGate>
+          ) : (
+            children
+          )}
+        </ScreenBoundary>
+      )}
+    >
+      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="NewSession" component={NewSessionScreen} />
+      <Stack.Screen name="Session" component={SessionTabs} />
+      <Stack.Screen name="RosterImport" component={RosterImportScreen} />
+      <Stack.Screen name="Summary" component={SummaryScreen} />
+      <Stack.Screen name="Bracket" component={BracketScreen} />
+      <Stack.Screen name="FullScreen" component={FullScreenScreen} />
+      <Stack.Screen name="PlayerRecords" component={PlayerRecordsScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen name="Spectator" component={SpectatorScreen} />
+      <Stack.Screen name="SpectatorTv" component={SpectatorTvScreen} />
+    </Stack.Navigator>
+  );
+}
