@@ -1,0 +1,116 @@
+import deburr from "lodash/deburr";
+import groupBy from "lodash/groupBy";
+import sortBy from "lodash/sortBy";
+
+import { memoizeByIdentity } from "@/engine/memoizeByIdentity";
+import type { BoardPlayer } from "@/types/board";
+import type { PlayerId } from "@/types/records";
+
+/** A name split for narrow layouts. `prefix + discriminator + suffix` equals `text`. */
+export interface DisplayName {
+  text: string;
+  /** May be clipped. It is the whole name when no other name begins the same way. */
+  prefix: string;
+  /** The part that tells this player from the others. It must never be clipped. */
+  discriminator: string;
+  /** May be clipped. */
+  suffix: string;
+  spoken: string;
+}
+
+type NamedPlayers = Record<PlayerId, BoardPlayer>;
+
+interface ComparableName {
+  id: PlayerId;
+  characters: string[];
+  /** `characters` without case and accents, index for index. */
+  folded: string[];
+}
+
+/** Names that agree this far look the same on the narrowest card. */
+const VISIBLE_PREFIX_LENGTH = 8;
+/** A discriminator grows to whole words only while it stays within this length. */
+const PREFERRED_DISCRIMINATOR_LENGTH = 8;
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
+
+/** Returns the same object for the same `sessionPlayers` object. */
+export const getDisplayNames = memoizeByIdentity(buildDisplayNames);
+
+function buildDisplayNames(sessionPlayers: NamedPlayers): Record<PlayerId, DisplayName> {
+  const displayNames: Record<PlayerId, DisplayName> = {};
+  const names = numberEqualNames(Object.values(sessionPlayers));
+  for (const group of Object.values(groupBy(names, getVisiblePrefix))) {
+    // In sorted order, the name most similar to each name is one of its two neighbours.
+    const sorted = sortBy(group, ({ folded }) => folded.join(""));
+    const firstDifference = countSharedCharacters(sorted[0], sorted[sorted.length - 1]);
+    sorted.forEach((name, index) => {
+      const lastDifference = Math.max(
+        firstDifference,
+        countSharedCharacters(name, sorted[index - 1]),
+        countSharedCharacters(name, sorted[index + 1]),
+      );
+      displayNames[name.id] = splitName(name.characters, firstDifference, lastDifference + 1);
+    });
+  }
+  return displayNames;
+}
+
+function foldName(name: string): string {
+  return deburr(name).toLowerCase();
+}
+
+function toComparableName(id: PlayerId, name: string): ComparableName {
+  const characters = name.match(/\P{M}\p{M}*/gu) ?? [];
+  return { id, characters, folded: characters.map(foldName) };
+}
+
+/**
+ * The roster refuses equal names, but a deleted player keeps theirs, and two devices can each add
+ * one while offline. The only one of them who is present needs no number.
+ */
+function numberEqualNames(players: BoardPlayer[]): ComparableName[] {
+  const isAbsent = (player: BoardPlayer) => player.attendance.status === "checkedOut";
+  return Object.values(groupBy(players, ({ name }) => foldName(name))).flatMap((group) =>
+    sortBy(group, isAbsent, "id").map((player, index, [, second]) => {
+      const isOnlyOne = !second || (!isAbsent(player) && isAbsent(second));
+      return toComparableName(player.id, isOnlyOne ? player.name : `${player.name} (${index + 1})`);
+    }),
+  );
+}
+
+function getVisiblePrefix({ folded }: ComparableName): string {
+  return folded.slice(0, VISIBLE_PREFIX_LENGTH).join("").split(" ")[0] ?? "";
+}
+
+function countSharedCharacters(first?: ComparableName, second?: ComparableName): number {
+  if (!first || !second) return 0;
+  const index = first.folded.findIndex((character, i) => character !== second.folded[i]);
+  return index === -1 ? first.folded.length : index;
+}
+
+/** Widens the range `[start, end)` to word boundaries where the length allows. */
+function widenToWords(characters: string[], start: number, end: number): [number, number] {
+  if (start >= characters.length) return [start, start];
+  // Parts laid out from left to right would reverse the words of a right-to-left name.
+  if (RIGHT_TO_LEFT_PATTERN.test(characters.join(""))) return [0, characters.length];
+
+  const wordStart = characters.lastIndexOf(" ", start) + 1;
+  const from = end - wordStart <= PREFERRED_DISCRIMINATOR_LENGTH ? wordStart : start;
+  const spaceIndex = characters.indexOf(" ", end);
+  const wordEnd = spaceIndex === -1 ? characters.length : spaceIndex;
+  // A difference at a space is invisible without the character after it.
+  const visibleEnd = characters[end - 1] === " " ? end + 1 : end;
+  return [from, wordEnd - from <= PREFERRED_DISCRIMINATOR_LENGTH ? wordEnd : visibleEnd];
+}
+
+function splitName(characters: string[], start: number, end: number): DisplayName {
+  const [from, to] = widenToWords(characters, start, end);
+  const text = characters.join("");
+  return {
+    text,
+    prefix: characters.slice(0, from).join(""),
+    discriminator: characters.slice(from, to).join(""),
+    suffix: characters.slice(to).join(""),
+    spoken: text.replace(/\+(?=\d)/g, "plus ").replace(/[()]/g, ""),
+  };
+}

@@ -1,0 +1,10 @@
+import deburr from "lodash/deburr";
+
+/** Names with the same key count as equal, because they sound the same when called. */
+export function getNameKey(name: string): string {
+  return deburr(name.normalize("NFC"))
+    .toLowerCase()
+    .replace(/['’]/g, "")
+    .replace(/[\s.,-]+/g, " ")
+    .trim();
+}
