@@ -1,0 +1,7 @@
+import path from "node:path";
+
+export const LOOPBACK_HOST = "127.0.0.1";
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
+export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, "dev");
+export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, ".cache");
