@@ -75,7 +75,7 @@ export function startCloudListeners(
     const isActive = session.endedAt === null;
     const isWatched = isActive && sessionListeners.has(session.id);
     if (revision > local.getCloudState(session.id).cursor) {
-      scheduler.markStale(session.id, revision);
+      scheduler.setCloudRevision(session.id, revision);
       if (!isWatched) scheduler.scheduleSession(session.id, isActive || state !== undefined);
     }
     if (state) {

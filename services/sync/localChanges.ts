@@ -19,9 +19,13 @@ export function createChangeTracker(
   const timers = new Map<SessionId, ReturnType<typeof setTimeout>>();
   let previous = createWorkspace();
 
-  function flushSession(sessionId: SessionId): void {
+  function cancelPush(sessionId: SessionId): void {
     clearTimeout(timers.get(sessionId));
     timers.delete(sessionId);
+  }
+
+  function flushSession(sessionId: SessionId): void {
+    cancelPush(sessionId);
     scheduler.scheduleSession(sessionId, true);
     onFlush();
   }
@@ -34,13 +38,13 @@ export function createChangeTracker(
       after.session.endedAt === null &&
       sharedUntil !== null &&
       sharedUntil !== before?.cloud.sharedUntil;
-    if (isNewlyShared) scheduler.markStale(sessionId);
-    else if (!hasUnsentChanges(after)) return;
+    if (isNewlyShared) scheduler.verifySession(sessionId);
+    if (!hasUnsentChanges(after) || !scheduler.canSync(sessionId)) return cancelPush(sessionId);
 
     const isScoreOnly = before !== undefined && isScoreOnlyChange(before, after);
     if (isScoreOnly && timers.has(sessionId)) return;
     // Even an immediate push waits for a timer, so that the screen is drawn first.
-    clearTimeout(timers.get(sessionId));
+    cancelPush(sessionId);
     const delayMs = isScoreOnly ? SCORE_PUSH_DELAY_MS : 0;
     timers.set(
       sessionId,
@@ -63,7 +67,7 @@ export function createChangeTracker(
       if (archived === before.archived) return;
       for (const [sessionId, entry] of Object.entries(archived)) {
         const isKnown = sessionId in before.sessions || sessionId in before.archived;
-        if (entry.hasUnsentChanges && !isKnown) scheduler.scheduleSession(sessionId);
+        if (entry.hasUnsentChanges && !isKnown) scheduler.scheduleSession(sessionId, false);
       }
     },
     hasDelayedPush: () => timers.size > 0,

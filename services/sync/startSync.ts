@@ -80,17 +80,11 @@ export function startSync({ store, ownerId, ...options }: SyncOptions): SyncCont
     restartListeners();
   }
 
-  /** The server deletes a free account's cloud copies, which the first paid sync must send again. */
-  function verifyCloudCopies(): void {
-    const { sessions, archived } = local.getWorkspace();
-    for (const sessionId of Object.keys({ ...sessions, ...archived })) {
-      if (local.getCloudState(sessionId).cursor === 0) continue;
-      scheduler.markStale(sessionId);
-      scheduler.scheduleSession(sessionId);
-    }
+  // Until an account's first paid sync, the server may delete its cloud copies.
+  const { sessions, archived, syncCursors } = local.getWorkspace();
+  if (hasFullSync && syncCursors.sessions === 0) {
+    Object.keys({ ...sessions, ...archived }).forEach(scheduler.verifySession);
   }
-
-  if (hasFullSync && local.getWorkspace().syncCursors.sessions === 0) verifyCloudCopies();
   tracker.detectChanges();
   restartListeners();
   const unsubscribeFromStore = store.subscribe(handleStoreChange);

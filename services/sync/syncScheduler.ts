@@ -29,18 +29,26 @@ export function createSyncScheduler(context: SyncContext, queue: TaskQueue, hasF
     if (cloudRevisions.get(sessionId) === revision) cloudRevisions.delete(sessionId);
   }
 
+  function scheduleSession(sessionId: SessionId, isUrgent: boolean): void {
+    if (!canSync(sessionId)) return;
+    queue.add({ key: `sessions/${sessionId}`, isUrgent, run: () => runSessionTask(sessionId) });
+  }
+
   return {
+    canSync,
     isStale,
+    scheduleSession,
     hasStaleSessions: () => [...cloudRevisions.keys()].some(isStale),
 
-    markStale(sessionId: SessionId, cloudRevision = UNKNOWN_REVISION): void {
-      cloudRevisions.set(sessionId, cloudRevision);
+    setCloudRevision(sessionId: SessionId, revision: number): void {
+      cloudRevisions.set(sessionId, revision);
     },
 
-    /** By default a session in the store goes ahead of archived ones. */
-    scheduleSession(sessionId: SessionId, isUrgent = Boolean(local.getSession(sessionId))): void {
-      if (!canSync(sessionId)) return;
-      queue.add({ key: `sessions/${sessionId}`, isUrgent, run: () => runSessionTask(sessionId) });
+    /** Reads the head of a session that was pushed before, in case the server has deleted it. */
+    verifySession(sessionId: SessionId): void {
+      if (local.getCloudState(sessionId).cursor === 0) return;
+      cloudRevisions.set(sessionId, UNKNOWN_REVISION);
+      scheduleSession(sessionId, local.getSession(sessionId) !== undefined);
     },
 
     schedulePlayers(): void {
