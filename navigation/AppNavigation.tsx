@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 
+import { NotificationTapHost } from "@/components/spectator/NotificationTapHost";
+import { DoubleTapGuard } from "@/components/ui/DoubleTapGuard";
 import { OverlayHost } from "@/components/ui/OverlayHost";
 import type { Palette } from "@/constants/palette";
 import { useServices } from "@/context/ServicesContext";
@@ -31,12 +33,20 @@ export function AppNavigation() {
   const { linkBaseUrl } = useServices();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
   const linking = useMemo(() => createLinking(linkBaseUrl), [linkBaseUrl]);
+  const [screenKey, setScreenKey] = useState<string>();
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      onStateChange={(state) => setScreenKey(state?.routes.at(-1)?.key)}
+    >
       <OverlayHost>
         <RootStack />
       </OverlayHost>
+      <DoubleTapGuard layerKey={screenKey} />
+      <NotificationTapHost />
     </NavigationContainer>
   );
 }

@@ -4,26 +4,26 @@ import { Suspense } from "react";
 import { SpectatorScreen } from "@/screens/SpectatorScreen";
 import { SpectatorTvScreen } from "@/screens/SpectatorTvScreen";
 
-import { createLazyComponent } from "./createLazyComponent";
+import { getOrganizerComponent } from "./getOrganizerComponent";
 import { isOrganizerRoute } from "./linking";
 import type { RootStackParamList } from "./routes.types";
 import { ScreenBoundary } from "./ScreenBoundary";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const OrganizerHosts = createLazyComponent("OrganizerHosts");
-const SessionGate = createLazyComponent("SessionGate");
-const HomeScreen = createLazyComponent("HomeScreen");
-const NewSessionScreen = createLazyComponent("NewSessionScreen");
-const SessionTabs = createLazyComponent("SessionTabs");
-const RosterImportScreen = createLazyComponent("RosterImportScreen");
-const SummaryScreen = createLazyComponent("SummaryScreen");
-const BracketScreen = createLazyComponent("BracketScreen");
-const FullScreenScreen = createLazyComponent("FullScreenScreen");
-const PlayerRecordsScreen = createLazyComponent("PlayerRecordsScreen");
-const SettingsScreen = createLazyComponent("SettingsScreen");
-const SignInScreen = createLazyComponent("SignInScreen");
-const HelpScreen = createLazyComponent("HelpScreen");
+const OrganizerHosts = getOrganizerComponent("OrganizerHosts");
+const SessionGate = getOrganizerComponent("SessionGate");
+const HomeScreen = getOrganizerComponent("HomeScreen");
+const NewSessionScreen = getOrganizerComponent("NewSessionScreen");
+const SessionTabs = getOrganizerComponent("SessionTabs");
+const RosterImportScreen = getOrganizerComponent("RosterImportScreen");
+const SummaryScreen = getOrganizerComponent("SummaryScreen");
+const BracketScreen = getOrganizerComponent("BracketScreen");
+const FullScreenScreen = getOrganizerComponent("FullScreenScreen");
+const PlayerRecordsScreen = getOrganizerComponent("PlayerRecordsScreen");
+const SettingsScreen = getOrganizerComponent("SettingsScreen");
+const SignInScreen = getOrganizerComponent("SignInScreen");
+const HelpScreen = getOrganizerComponent("HelpScreen");
 
 export function RootStack() {
   return (

@@ -1,4 +1,4 @@
-// The entry point of the lazily loaded bundle that holds everything a spectator never needs.
+// Everything that a spectator never needs. On the web, this is a separate, lazily loaded bundle.
 export { OrganizerHosts } from "@/components/app/OrganizerHosts";
 export { SessionGate } from "@/components/storage/SessionGate";
 export { BracketScreen } from "@/screens/BracketScreen";

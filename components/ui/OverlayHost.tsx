@@ -1,8 +1,8 @@
-import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from "react";
+import { createContext, useCallback, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { Portal } from "react-native-paper";
 
-const DOUBLE_TAP_MS = 250;
+import { DoubleTapGuard } from "./DoubleTapGuard";
 
 interface OverlayStack {
   topId: string | undefined;
@@ -26,7 +26,6 @@ export function getCoveredProps(isCovered: boolean): ViewProps {
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
-  const [settledId, setSettledId] = useState<string>();
   const topId = overlayIds.at(-1);
 
   const pushOverlay = useCallback((id: string) => {
@@ -35,12 +34,6 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   }, []);
   const stack = useMemo(() => ({ topId, pushOverlay }), [topId, pushOverlay]);
 
-  useEffect(() => {
-    if (topId === settledId) return;
-    const timer = setTimeout(() => setSettledId(topId), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [topId, settledId]);
-
   return (
     <OverlayStackContext value={stack}>
       <Portal.Host>
@@ -48,8 +41,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           {children}
         </View>
       </Portal.Host>
-      {/* Absorbs the second press of a double tap, which would land on the newly exposed layer. */}
-      {topId !== settledId && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <DoubleTapGuard layerKey={topId} />
     </OverlayStackContext>
   );
 }

@@ -9,7 +9,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 export interface ChoiceProps<Value> extends FieldProps {
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; accessibleName?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -36,7 +36,7 @@ export function SegmentedChoice<Value>({
             <Touchable
               key={option.label}
               role="radio"
-              aria-label={option.label}
+              aria-label={option.accessibleName ?? option.label}
               aria-checked={isSelected}
               onPress={() => {
                 playHaptic("selection");
