@@ -24,13 +24,11 @@ export const watchSlice = createSlice({
   initialState,
   reducers: {
     watchStarted(state, action: PayloadAction<{ shareCode: string; playerId: PlayerId }>) {
-      const otherWatches = state.watches.filter(
-        (watch) => watch.shareCode !== action.payload.shareCode,
-      );
-      state.watches = [{ ...action.payload, alertedTurnKey: null }, ...otherWatches].slice(
-        0,
-        MAX_WATCH_COUNT,
-      );
+      const { shareCode, playerId } = action.payload;
+      if (selectWatch({ watch: state }, shareCode)?.playerId === playerId) return;
+      const otherWatches = state.watches.filter((watch) => watch.shareCode !== shareCode);
+      const newWatch = { shareCode, playerId, alertedTurnKey: null };
+      state.watches = [newWatch, ...otherWatches].slice(0, MAX_WATCH_COUNT);
     },
     watchStopped(state, action: PayloadAction<{ shareCode: string }>) {
       state.watches = state.watches.filter((watch) => watch.shareCode !== action.payload.shareCode);

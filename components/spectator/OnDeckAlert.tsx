@@ -1,0 +1,43 @@
+import { useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+
+import { useAppSelector, useAppStore } from "@/hooks/useStore";
+import { playAlertHaptic } from "@/lib/haptics";
+import { loadSound, playSound } from "@/lib/sound";
+import { claimOnDeckAlert } from "@/services/liveLink/onDeckAlert";
+import { selectPreferences } from "@/slices/preferencesSlice";
+import { selectWatch } from "@/slices/watchSlice";
+import type { LiveBoard } from "@/types/liveLink";
+
+import { FLASH_DURATION_MS, OnDeckFlash } from "./OnDeckFlash";
+
+interface OnDeckAlertProps {
+  shareCode: string;
+  session: LiveBoard["session"];
+  playerName: string;
+}
+
+/** Flashes, chimes and vibrates once per turn. Key it by the watched player's id. */
+export function OnDeckAlert({ shareCode, session, playerName }: OnDeckAlertProps) {
+  const store = useAppStore();
+  const alertedTurnKey = useAppSelector((state) => selectWatch(state, shareCode)?.alertedTurnKey);
+  const [flashedTurnKey, setFlashedTurnKey] = useState(alertedTurnKey);
+  const isFlashing = alertedTurnKey !== flashedTurnKey;
+
+  useEffect(() => loadSound("chime"), []);
+
+  useEffect(() => {
+    if (!store.dispatch(claimOnDeckAlert(shareCode, session))) return;
+    if (selectPreferences(store.getState()).isSoundEnabled) playSound("chime");
+    playAlertHaptic();
+    AccessibilityInfo.announceForAccessibility("You're on deck");
+  }, [store, shareCode, session]);
+
+  useEffect(() => {
+    if (!isFlashing) return;
+    const timer = setTimeout(() => setFlashedTurnKey(alertedTurnKey), FLASH_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isFlashing, alertedTurnKey]);
+
+  return isFlashing && <OnDeckFlash playerName={playerName} />;
+}

@@ -1,0 +1,94 @@
+import keyBy from "lodash/keyBy";
+import { memo, type ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { CourtCard } from "@/components/court/CourtCard";
+import type { PlayerListProps } from "@/components/match/players.types";
+import { QueueMatchCard } from "@/components/queue/QueueMatchCard";
+import { WaitingRow } from "@/components/queue/WaitingRow";
+import { SPACING } from "@/constants/layout";
+import { getDisplayNames } from "@/engine/roster/displayNames";
+import type { WaitEstimate } from "@/engine/rotation/waitEstimates";
+import { getVisibleCourts } from "@/engine/session/courts";
+import { getMatchesOnCourt, getQueueCards } from "@/engine/session/queue";
+import type { BoardCourt } from "@/types/board";
+import type { LiveBoard } from "@/types/liveLink";
+
+import { CardGrid } from "./CardGrid";
+
+const FRONT_SLOTS = ["upFirst", "upNext"] as const;
+
+// Every score tap delivers a new board, in which only one match has changed.
+const MemoizedCourtCard = memo(CourtCard);
+const MemoizedWaitingRow = memo(WaitingRow);
+
+interface SpectatorBoardProps extends Omit<PlayerListProps, "names"> {
+  board: LiveBoard;
+  usableCourts: BoardCourt[];
+  estimates: WaitEstimate[];
+  /** Notes shown above the queue. */
+  children: ReactNode;
+}
+
+export function SpectatorBoard({
+  board,
+  usableCourts,
+  estimates,
+  children,
+  ...otherProps
+}: SpectatorBoardProps) {
+  const playerProps = { ...otherProps, names: getDisplayNames(board.sessionPlayers) };
+  const cards = getQueueCards(board);
+  const laterCards = cards.filter(({ slot }) => slot === "blocked" || slot === "later");
+  const matchesByCourtId = keyBy(getMatchesOnCourt(board), "placement.courtId");
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {children}
+      <CardGrid>
+        {FRONT_SLOTS.map((slot) => (
+          <QueueMatchCard
+            key={slot}
+            slot={slot}
+            card={cards.find((card) => card.slot === slot)}
+            style={styles.card}
+            {...playerProps}
+          />
+        ))}
+      </CardGrid>
+      <CardGrid title="Courts">
+        {getVisibleCourts(board.courts).map((court) => (
+          <MemoizedCourtCard
+            key={court.id}
+            court={court}
+            match={matchesByCourtId[court.id]}
+            isOverPlanLimit={!usableCourts.includes(court)}
+            style={styles.card}
+            {...playerProps}
+          />
+        ))}
+      </CardGrid>
+      <CardGrid title="Also in the queue">
+        {laterCards.map((card) => (
+          <QueueMatchCard
+            key={card.match.id}
+            slot={card.slot}
+            card={card}
+            style={styles.card}
+            {...playerProps}
+          />
+        ))}
+      </CardGrid>
+      <CardGrid title="Waiting list">
+        {estimates.map((estimate) => (
+          <MemoizedWaitingRow key={estimate.position} {...estimate} {...playerProps} />
+        ))}
+      </CardGrid>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.md },
+  card: { flexGrow: 1 },
+});

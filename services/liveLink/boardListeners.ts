@@ -1,0 +1,126 @@
+// This module imports the Firebase SDK, so it is loaded with `import()`.
+import {
+  collection,
+  doc,
+  type DocumentSnapshot,
+  type Firestore,
+  onSnapshot,
+  onSnapshotsInSync,
+  query,
+  type QuerySnapshot,
+  where,
+} from "firebase/firestore";
+import * as v from "valibot";
+
+import type { LiveBoard } from "@/types/liveLink";
+import type { SessionId } from "@/types/records";
+
+import {
+  boardCourtSchema,
+  boardMatchSchema,
+  boardPlayerSchema,
+  boardSessionSchema,
+} from "./boardSchemas";
+import type { BoardObserver } from "./spectatorClient.types";
+
+export { signInWithCustomToken } from "firebase/auth";
+
+// Going offline raises no listener error. It only changes `metadata.fromCache`.
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+/** Unchanged records keep their identity, so a score tap re-renders one court. */
+function applyChanges<T>(
+  schema: v.GenericSchema<unknown, T>,
+  snapshot: QuerySnapshot,
+  previousRecords: Record<string, T> = {},
+): Record<string, T> {
+  const records = { ...previousRecords };
+  for (const change of snapshot.docChanges()) {
+    if (change.type === "removed") delete records[change.doc.id];
+    else records[change.doc.id] = v.parse(schema, change.doc.data());
+  }
+  return records;
+}
+
+/** Listens to the session, its players, its courts and its unfinished matches. */
+export function attachBoardListeners(
+  firestore: Firestore,
+  sessionId: SessionId,
+  observer: BoardObserver,
+): () => void {
+  const parts: Partial<LiveBoard> = {};
+  const cachedKeys = new Set<keyof LiveBoard>();
+
+  function detachListeners() {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
+  function handleError(error: unknown) {
+    detachListeners();
+    observer.onError(error);
+  }
+
+  function createPartObserver<
+    Key extends keyof LiveBoard,
+    Snapshot extends DocumentSnapshot | QuerySnapshot,
+  >(key: Key, readPart: (snapshot: Snapshot) => LiveBoard[Key] | undefined) {
+    return {
+      error: handleError,
+      next(snapshot: Snapshot) {
+        if (snapshot.metadata.fromCache) cachedKeys.add(key);
+        else cachedKeys.delete(key);
+        try {
+          parts[key] = readPart(snapshot);
+        } catch (error) {
+          handleError(error);
+        }
+      },
+    };
+  }
+
+  // One push changes several collections. Publishing only when the listeners are in sync with each
+  // other keeps a half-applied push off the screen.
+  function publishBoard() {
+    const { session, sessionPlayers, courts, liveMatches } = parts;
+    if (cachedKeys.size > 0) {
+      observer.onDisconnect();
+    } else if (session && sessionPlayers && courts && liveMatches) {
+      observer.onBoard({ session, sessionPlayers, courts, liveMatches });
+    }
+  }
+
+  const sessionRef = doc(firestore, "sessions", sessionId);
+  const unsubscribers = [
+    onSnapshot(
+      sessionRef,
+      LISTEN_OPTIONS,
+      // A cached snapshot can be empty although the document exists.
+      createPartObserver("session", (snapshot: DocumentSnapshot) =>
+        snapshot.metadata.fromCache ? undefined : v.parse(boardSessionSchema, snapshot.data()),
+      ),
+    ),
+    onSnapshot(
+      collection(sessionRef, "sessionPlayers"),
+      LISTEN_OPTIONS,
+      createPartObserver("sessionPlayers", (snapshot: QuerySnapshot) =>
+        applyChanges(boardPlayerSchema, snapshot, parts.sessionPlayers),
+      ),
+    ),
+    onSnapshot(
+      collection(sessionRef, "courts"),
+      LISTEN_OPTIONS,
+      createPartObserver("courts", (snapshot: QuerySnapshot) =>
+        applyChanges(boardCourtSchema, snapshot, parts.courts),
+      ),
+    ),
+    onSnapshot(
+      query(collection(sessionRef, "matches"), where("status", "in", ["queued", "onCourt"])),
+      LISTEN_OPTIONS,
+      createPartObserver("liveMatches", (snapshot: QuerySnapshot) =>
+        applyChanges(boardMatchSchema, snapshot, parts.liveMatches),
+      ),
+    ),
+    onSnapshotsInSync(firestore, publishBoard),
+  ];
+  return detachListeners;
+}
