@@ -1,5 +1,7 @@
 import deburr from "lodash/deburr";
 
+import { memoizeByIdentity } from "@/engine/memoizeByIdentity";
+
 /** Names with the same key count as equal, because they sound the same when called. */
 export function getNameKey(name: string): string {
   return deburr(name.normalize("NFC"))
@@ -8,3 +10,5 @@ export function getNameKey(name: string): string {
     .replace(/[\s.,-]+/g, " ")
     .trim();
 }
+
+export const getCachedNameKey = memoizeByIdentity(({ name }: { name: string }) => getNameKey(name));

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 import range from "lodash/range";
 
 import { DEFAULT_PROFILE, profileSchema } from "@/engine/roster/profile";

@@ -1,0 +1,112 @@
+import { useRef, useState } from "react";
+import { ScrollView, StyleSheet, type TextInput, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/layout";
+import { useSessionId } from "@/context/SessionContext";
+import { findNamesake, searchPlayers } from "@/engine/roster/playerSearch";
+import { DEFAULT_PROFILE } from "@/engine/roster/profile";
+import { isPresent } from "@/engine/roster/rosterRows";
+import { useGuardedDispatch } from "@/hooks/useCommand";
+import { useKnownPlayers } from "@/hooks/useKnownPlayers";
+import { useProfileForm } from "@/hooks/useProfileForm";
+import { playHaptic } from "@/lib/haptics";
+import { addPlayerByName, checkInPlayers } from "@/slices/rosterThunks";
+import type { AppThunk } from "@/store";
+
+import { DetailFields, NameField } from "./ProfileFields";
+
+const MAX_SUGGESTION_COUNT = 8;
+
+interface AddPlayerFormProps {
+  /** Focuses the name, and suggests the roster's absent players before anything is typed. */
+  isForLatecomer?: boolean;
+  onAdded?: (name: string) => void;
+}
+
+export function AddPlayerForm({ isForLatecomer = false, onAdded }: AddPlayerFormProps) {
+  const sessionId = useSessionId();
+  const dispatchGuarded = useGuardedDispatch();
+  const known = useKnownPlayers();
+  const form = useProfileForm((typedName) => findNamesake(typedName, known) ?? DEFAULT_PROFILE);
+  const nameFieldRef = useRef<TextInput>(null);
+  const [lastAddedName, setLastAddedName] = useState<string | null>(null);
+
+  const query = form.draft.name.trim();
+  const namesake = findNamesake(query, known);
+  const isSavedPlayer = namesake !== undefined && !isPresent(known.sessionPlayers, namesake.id);
+  const candidates = query
+    ? searchPlayers(known.savedPlayers, query)
+    : known.savedPlayers.filter(({ id }) => isForLatecomer && known.sessionPlayers[id]);
+  const suggestions = candidates
+    .filter(({ id }) => !isPresent(known.sessionPlayers, id))
+    .slice(0, MAX_SUGGESTION_COUNT);
+
+  function addPlayer(name: string, thunk: AppThunk<void>) {
+    if (!dispatchGuarded(thunk, form.showNameError)) return;
+    playHaptic("light");
+    form.resetDraft();
+    nameFieldRef.current?.focus();
+    setLastAddedName(name);
+    onAdded?.(name);
+  }
+
+  function submitDraft() {
+    const profile = form.validateDraft();
+    if (profile) addPlayer(namesake?.name ?? profile.name, addPlayerByName(sessionId, profile));
+  }
+
+  return (
+    <View style={styles.form}>
+      <View>
+        <NameField
+          ref={nameFieldRef}
+          form={form}
+          onSubmit={submitDraft}
+          autoFocus={isForLatecomer}
+          placeholder="Type a name"
+          enterKeyHint={isForLatecomer ? "done" : "next"}
+          hint={isSavedPlayer ? "This is a saved player. Someone else? Add an initial." : undefined}
+          trailing={<Button label="Add" icon="add" isCompact onPress={submitDraft} />}
+        />
+        <Text
+          aria-live="polite"
+          variant="caption"
+          tone="green"
+          numberOfLines={1}
+          style={styles.confirmation}
+        >
+          {lastAddedName && `Added ${lastAddedName}`}
+        </Text>
+      </View>
+      {suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.suggestions}
+        >
+          {suggestions.map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              aria-label={`Add ${name}`}
+              icon="add"
+              onPress={() => addPlayer(name, checkInPlayers(sessionId, [id]))}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <DetailFields form={form} onSubmit={submitDraft} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.md },
+  // Beside the label it stays above the keyboard, which covers the list.
+  confirmation: { position: "absolute", top: 2, right: 0, maxWidth: "50%" },
+  suggestions: { gap: SPACING.sm },
+});
