@@ -3,7 +3,7 @@ import sortBy from "lodash/sortBy";
 
 import { getPlayerMatches } from "@/engine/records/history";
 import { getPlayerIds, isFinished } from "@/engine/records/match";
-import { getNameKey } from "@/engine/roster/nameKey";
+import { getCachedNameKey } from "@/engine/roster/nameKey";
 import { getMatchesOnCourt } from "@/engine/session/queue";
 import type { Attendance, Match, PlayerId, Timestamp } from "@/types/records";
 import type { SessionState } from "@/types/session";
@@ -59,7 +59,7 @@ export function getFairness(state: SessionState): FairnessRow[] {
   const latestStart =
     max([...state.pastMatches, ...matchesOnCourt].map((match) => match.placement.startedAt)) ??
     null;
-  const players = sortBy(Object.values(state.sessionPlayers), ({ name }) => getNameKey(name));
+  const players = sortBy(Object.values(state.sessionPlayers), getCachedNameKey);
 
   return players.flatMap(({ id, attendance }) => {
     const currentTurns = matchesOnCourt.filter((match) => getPlayerIds(match).includes(id));
