@@ -1,22 +1,18 @@
 import { memoizeByIdentity } from "@/engine/memoizeByIdentity";
-import type { FinishedMatch, Match, PlayerId } from "@/types/records";
-import { getPlayerIds, isFinished } from "./match";
+import type { FinishedMatch, Match } from "@/types/records";
+import { createHistoryIndex } from "./historyIndex";
+import { getChainId, getPlayerIds, isFinished } from "./match";
 
-const groupMatchesByPlayer = memoizeByIdentity((pastMatches: Match[]) => {
-  const matchesByPlayer = new Map<PlayerId, Match[]>();
-  for (const match of pastMatches) {
-    for (const playerId of getPlayerIds(match)) {
-      const matches = matchesByPlayer.get(playerId);
-      if (matches) matches.push(match);
-      else matchesByPlayer.set(playerId, [match]);
-    }
-  }
-  return matchesByPlayer;
-});
+/** Every turn a player has had, oldest first, struck and called-off matches included. */
+export const getPlayerMatches = createHistoryIndex(getPlayerIds);
 
-/** Every turn the player has had, oldest first, struck and called-off matches included. */
-export function getPlayerMatches(pastMatches: Match[], playerId: PlayerId): Match[] {
-  return groupMatchesByPlayer(pastMatches).get(playerId) ?? [];
+/** The past matches with a given chain id: one match, or substitutions of it. */
+export const getChainMatches = createHistoryIndex((match) => [getChainId(match)]);
+
+const getMatchesByKind = createHistoryIndex((match) => (match.originalId ? ["substitution"] : []));
+
+export function getSubstitutions(pastMatches: Match[]): Match[] {
+  return getMatchesByKind(pastMatches, "substitution");
 }
 
 /** The matches whose results count, oldest first. */

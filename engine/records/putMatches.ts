@@ -2,7 +2,8 @@ import omitBy from "lodash/omitBy";
 import sortedIndexBy from "lodash/sortedIndexBy";
 import type { Match, MatchId } from "@/types/records";
 import type { SessionState } from "@/types/session";
-import { getEndStamp } from "./match";
+import { getChainMatches } from "./history";
+import { getChainId, getEndStamp } from "./match";
 import { putRecords } from "./writeRecord";
 
 type MatchCollection = "live" | "past" | "discarded" | "none";
@@ -33,16 +34,15 @@ function getSortKey(match: Match): string {
   return `${getEndStamp(match)} ${match.id}`;
 }
 
-function updatePastMatches(state: SessionState, matches: Match[]): Match[] {
+function updatePastMatches(stored: Match[], matches: Match[]): Match[] {
   const members = matches.filter((match) => getCollection(match) === "past");
-  // A match that is live cannot also be past, so a score tap skips the scan of the history.
-  const candidateIds = new Set(matches.map(({ id }) => id).filter((id) => !state.liveMatches[id]));
-  if (members.length === 0 && candidateIds.size === 0) return state.pastMatches;
+  const replacedMatches = matches.flatMap((match) =>
+    getChainMatches(stored, getChainId(match)).filter(({ id }) => id === match.id),
+  );
+  if (members.length === 0 && replacedMatches.length === 0) return stored;
 
-  const pastMatches = state.pastMatches.filter((match) => !candidateIds.has(match.id));
-  if (members.length === 0 && pastMatches.length === state.pastMatches.length) {
-    return state.pastMatches;
-  }
+  const pastMatches = [...stored];
+  for (const match of replacedMatches) pastMatches.splice(pastMatches.lastIndexOf(match), 1);
   for (const match of members) {
     pastMatches.splice(sortedIndexBy(pastMatches, match, getSortKey), 0, match);
   }
@@ -59,7 +59,7 @@ export function putMatches(state: SessionState, matches: Match[]): SessionState 
   return {
     ...state,
     liveMatches: updateCollection(state.liveMatches, "live", changedMatches),
-    pastMatches: updatePastMatches(state, changedMatches),
+    pastMatches: updatePastMatches(state.pastMatches, changedMatches),
     discardedMatches: updateCollection(state.discardedMatches, "discarded", changedMatches),
   };
 }

@@ -1,6 +1,6 @@
 import { sha256 } from "@noble/hashes/sha2";
 import { bytesToHex } from "@noble/hashes/utils";
-import { memoizeByIdentity } from "@/engine/memoizeByIdentity";
+import { getChainMatches } from "@/engine/records/history";
 import { getChainId, isRotationCard } from "@/engine/records/match";
 import { createRecord, updateRecord } from "@/engine/records/writeRecord";
 import type { Lineup, Match, MatchId, Placement, Score, Stamp } from "@/types/records";
@@ -14,13 +14,9 @@ interface MatchDraft extends Lineup, Partial<Pick<Match, "fixture" | "originalId
   placement: Placement;
 }
 
-const getPastChainIds = memoizeByIdentity(
-  (pastMatches: Match[]) => new Set(pastMatches.map(getChainId)),
-);
-
 function isMatchIdTaken(state: SessionState, matchId: MatchId): boolean {
   return (
-    getPastChainIds(state.pastMatches).has(matchId) ||
+    getChainMatches(state.pastMatches, matchId).length > 0 ||
     Object.values(state.liveMatches).some(
       (match) => getChainId(match) === matchId && !isRotationCard(match),
     )
