@@ -5,6 +5,7 @@ import { getFormatVersion, MIGRATIONS, type Migration } from "@/services/storage
 import { createPagedStorage, type KeyValueStore } from "@/services/storage/pagedStorage";
 import { createSessionArchive } from "@/services/storage/sessionArchive";
 import { createStateStorage } from "@/services/storage/stateStorage";
+import { createPlanMiddleware } from "@/slices/planMiddleware";
 import { PERSISTED_KEYS, rootReducer, type RootState } from "@/slices/rootReducer";
 import { loadSettled, saveSettled } from "@/slices/storageSlice";
 import type { Timestamp } from "@/types/records";
@@ -23,7 +24,7 @@ export interface StoreDependencies extends Generators {
   fileStore: FileStore;
 }
 
-interface ThunkExtra extends Generators {
+export interface ThunkExtra extends Generators {
   archive: SessionArchive;
   saveState: () => Promise<void>;
 }
@@ -67,7 +68,7 @@ export function createAppStore(
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(createArchiveMiddleware(archive)),
+      }).prepend(createArchiveMiddleware(archive), createPlanMiddleware()),
   });
   const persistor = persistStore(store, null, () => store.dispatch(loadSettled(getLoadStatus())));
 

@@ -5,11 +5,13 @@ import { DEFAULT_PROFILE, profileSchema } from "@/engine/roster/profile";
 import { RuleError } from "@/engine/RuleError";
 import type { AppThunk } from "@/store";
 import type { SessionCommand } from "@/types/commands";
-import type { Player, PlayerId, PlayerProfile, RecordFields, SessionId } from "@/types/records";
+import type { Player, PlayerId, PlayerProfile, SessionId } from "@/types/records";
 import type { EngineContext, Plan } from "@/types/session";
 import { createEngineContext, runCommand } from "./sessionThunks";
-import { selectOwnerKey, selectPlayers, selectWorkspace } from "./workspaceSelectors";
+import { selectOwnerKey, selectWorkspace } from "./workspaceSelectors";
 import { playersSaved } from "./workspaceSlice";
+
+const MATCHING_FIELDS = ["skill", "gender", "externalRating"] as const;
 
 /** After expiry a rating may be kept or cleared, but not entered. */
 function parseProfile(input: PlayerProfile, plan: Plan, previous = DEFAULT_PROFILE): PlayerProfile {
@@ -44,19 +46,10 @@ export function addPlayerToSession(sessionId: SessionId, profile: PlayerProfile)
   };
 }
 
-function updatePlayer(
-  playerId: PlayerId,
-  getChanges: (player: Player, context: EngineContext) => Partial<RecordFields<Player>>,
-): AppThunk<Player> {
-  return (dispatch, getState) => {
-    const ownerKey = selectOwnerKey(getState());
-    const context = dispatch(createEngineContext(ownerKey));
-    const player = context.players[playerId];
-    if (!player) throw new RuleError("notFound", "That player hasn't synced to this device yet.");
-    const updatedPlayer = updateRecord(player, getChanges(player, context), context.stamp);
-    dispatch(playersSaved({ ownerKey, players: [updatedPlayer], stamp: context.stamp }));
-    return updatedPlayer;
-  };
+function requirePlayer(context: EngineContext, playerId: PlayerId): Player {
+  const player = context.players[playerId];
+  if (!player) throw new RuleError("notFound", "That player hasn't synced to this device yet.");
+  return player;
 }
 
 function runInPlayerSessions(playerId: PlayerId, command: SessionCommand): AppThunk<void> {
@@ -69,25 +62,52 @@ function runInPlayerSessions(playerId: PlayerId, command: SessionCommand): AppTh
   };
 }
 
-export function editPlayer(playerId: PlayerId, profile: PlayerProfile): AppThunk<void> {
+/** Saves the edits and carries them into every running session that has the player. */
+export function editPlayers(
+  edits: { playerId: PlayerId; profile: PlayerProfile }[],
+): AppThunk<void> {
   return (dispatch, getState) => {
-    const previous = selectPlayers(getState())[playerId];
-    const player = dispatch(
-      updatePlayer(playerId, (current, { plan }) => parseProfile(profile, plan, current)),
-    );
-    const shouldRebuildCards = (["skill", "gender", "externalRating"] as const).some(
-      (field) => player[field] !== previous?.[field],
-    );
+    const ownerKey = selectOwnerKey(getState());
+    const context = dispatch(createEngineContext(ownerKey));
+    const changes = edits
+      .map(({ playerId, profile }) => {
+        const previous = requirePlayer(context, playerId);
+        const fields = parseProfile(profile, context.plan, previous);
+        return { previous, player: updateRecord(previous, fields, context.stamp) };
+      })
+      .filter(({ previous, player }) => player !== previous);
     dispatch(
-      runInPlayerSessions(playerId, { type: "refreshPlayer", playerId, shouldRebuildCards }),
+      playersSaved({
+        ownerKey,
+        players: changes.map(({ player }) => player),
+        stamp: context.stamp,
+      }),
     );
+
+    for (const { previous, player } of changes) {
+      const shouldRebuildCards = MATCHING_FIELDS.some((field) => player[field] !== previous[field]);
+      dispatch(
+        runInPlayerSessions(player.id, {
+          type: "refreshPlayer",
+          playerId: player.id,
+          shouldRebuildCards,
+        }),
+      );
+    }
   };
 }
 
 /** A soft delete. A game in progress may finish, and every session keeps the name. */
 export function deletePlayer(playerId: PlayerId): AppThunk<void> {
-  return (dispatch) => {
-    dispatch(updatePlayer(playerId, (_player, { now }) => ({ deletedAt: now })));
+  return (dispatch, getState) => {
+    const ownerKey = selectOwnerKey(getState());
+    const context = dispatch(createEngineContext(ownerKey));
+    const player = updateRecord(
+      requirePlayer(context, playerId),
+      { deletedAt: context.now },
+      context.stamp,
+    );
+    dispatch(playersSaved({ ownerKey, players: [player], stamp: context.stamp }));
     const commands: SessionCommand[] = [
       { type: "setAttendance", playerIds: [playerId], status: "checkedOut" },
       { type: "unlockPartners", playerId },

@@ -1,14 +1,12 @@
-import { isFeatureAllowed } from "@/engine/plan/limits";
+import { createListenerMiddleware } from "@reduxjs/toolkit";
 import { hasUnsentChanges } from "@/engine/records/unsentChanges";
 import { getSessionSummary } from "@/engine/session/summary";
-import { selectPlan } from "@/slices/planSlice";
 import type { RootState } from "@/slices/rootReducer";
 import { archiveFailed } from "@/slices/storageSlice";
 import { selectOwnerKey, selectWorkspace } from "@/slices/workspaceSelectors";
-import { sessionArchived, sessionsHeldOnPro } from "@/slices/workspaceSlice";
+import { sessionArchived } from "@/slices/workspaceSlice";
 import type { SessionState } from "@/types/session";
 import type { SessionArchive } from "@/types/workspace";
-import { createListenerMiddleware } from "@reduxjs/toolkit";
 
 function selectArchivableSessions(state: RootState): SessionState[] {
   if (state.storage.isArchiveFailing) return [];
@@ -17,7 +15,7 @@ function selectArchivableSessions(state: RootState): SessionState[] {
   );
 }
 
-/** Moves ended sessions from the store to the archive, and records which may never be pruned. */
+/** Moves ended sessions from the store to the archive. */
 export function createArchiveMiddleware(archive: SessionArchive) {
   const { middleware, startListening } = createListenerMiddleware<RootState>();
 
@@ -41,15 +39,6 @@ export function createArchiveMiddleware(archive: SessionArchive) {
         hasUnsentChanges: hasUnsentChanges(state),
       };
       dispatch(sessionArchived({ ownerKey: selectOwnerKey(getState()), entry }));
-    },
-  });
-
-  startListening({
-    predicate: (_action, state) =>
-      isFeatureAllowed(selectPlan(state), "fullHistory") &&
-      selectWorkspace(state).freeSessionIds.length > 0,
-    effect: (_action, { dispatch, getState }) => {
-      dispatch(sessionsHeldOnPro({ ownerKey: selectOwnerKey(getState()) }));
     },
   });
 

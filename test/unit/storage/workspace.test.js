@@ -1,7 +1,8 @@
+import { getMatchesOnCourt } from "@/engine/session/queue";
 import { getLeaderboard } from "@/engine/stats/leaderboard";
 import { signedIn, signedOut } from "@/slices/accountSlice";
 import { deleteAllData, readSession, retrySave, runWithOpenSession } from "@/slices/archiveThunks";
-import { deletePlayer, editPlayer } from "@/slices/playerThunks";
+import { deletePlayer, editPlayers } from "@/slices/playerThunks";
 import { endSession } from "@/slices/sessionThunks";
 import {
   selectActiveSessions,
@@ -104,6 +105,17 @@ describe("history on the free plan", () => {
   });
 });
 
+test("renewing the plan fills the courts that expiry left empty", async () => {
+  const device = await createDevice("pro");
+  const sessionId = device.startSession({ players: 12, courts: 3 });
+  const getCourtMatches = () => getMatchesOnCourt(device.getSession(sessionId));
+  device.setPlan("free");
+  const matchId = getCourtMatches().find(({ placement }) => placement.courtId === "court-3").id;
+  device.runCommand(sessionId, "finishMatch", { matchId, score: { scoreA: 11, scoreB: 7 } });
+  device.setPlan("pro");
+  expect(getCourtMatches()).toHaveLength(3);
+});
+
 describe("accounts", () => {
   test("signing in adopts local sessions", async () => {
     const device = await createDevice();
@@ -133,15 +145,17 @@ describe("saved players", () => {
 
   test("a new name reaches the running session", async () => {
     const { device, sessionId, player } = await createDeviceWithPlayer();
-    device.dispatch(editPlayer(player.id, { ...player, name: "Ana" }));
+    device.dispatch(editPlayers([{ playerId: player.id, profile: { ...player, name: "Ana" } }]));
     expect(device.getSession(sessionId).sessionPlayers[player.id].name).toBe("Ana");
   });
 
   test("a rating cannot be entered on the free plan", async () => {
     const { device, player } = await createDeviceWithPlayer();
-    expect(() => device.dispatch(editPlayer(player.id, { ...player, externalRating: 4 }))).toThrow(
-      "part of Pro",
-    );
+    expect(() =>
+      device.dispatch(
+        editPlayers([{ playerId: player.id, profile: { ...player, externalRating: 4 } }]),
+      ),
+    ).toThrow("part of Pro");
   });
 
   test("a player deleted on court finishes the game and keeps their name", async () => {
