@@ -1,4 +1,3 @@
-import fc from "fast-check";
 import range from "lodash/range";
 import { getChainId } from "@/engine/records/match";
 import { RuleError } from "@/engine/RuleError";
@@ -9,6 +8,7 @@ import { createEmptySessionState, mergeSession } from "@/engine/sync/mergeSessio
 import { addPlayerToSession, deletePlayer, editPlayer } from "@/slices/playerThunks";
 import { sessionOpened } from "@/slices/storageSlice";
 import { selectPlayers } from "@/slices/workspaceSelectors";
+import { createSeededRandom } from "../../support/seededRandom";
 import { parseProfile } from "../../support/session";
 import { createRandomCommand } from "../../support/sessionCommands";
 import { createSyncNetwork } from "../../support/syncNetwork";
@@ -18,8 +18,7 @@ const BATCH_SIZE = 100;
 const STEP_COUNT = 32;
 
 function createRandomSource(seed) {
-  const values = fc.sample(fc.noBias(fc.nat(2 ** 30 - 1)), { seed, numRuns: STEP_COUNT * 12 });
-  const random = () => values.pop() / 2 ** 30;
+  const random = createSeededRandom(seed);
   return { random, pickItem: (items) => items[Math.floor(random() * items.length)] };
 }
 

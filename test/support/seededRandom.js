@@ -1,0 +1,10 @@
+import { createHash } from "node:crypto";
+
+/** Returns a function that yields the same numbers in [0, 1) for the same `seed`. */
+export function createSeededRandom(seed) {
+  let callCount = 0;
+  return () => {
+    callCount += 1;
+    return createHash("sha256").update(`${seed} ${callCount}`).digest().readUInt32BE() / 2 ** 32;
+  };
+}
