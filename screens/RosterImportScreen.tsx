@@ -65,6 +65,7 @@ export function RosterImportScreen() {
     navigation.popTo("Session", { sessionId, screen: nextScreen });
   }
 
+  const hasList = rows.length > 0 || (source.fileName !== null && source.error === null);
   const canStartPlay = !hasPlayStarted && !isAbsent && includedRows.length > 0;
   const footer =
     invalidRows.length > 0 ? (
@@ -100,10 +101,10 @@ export function RosterImportScreen() {
   const previewHeader = (
     <View style={styles.previewHeader}>
       <ListSourceField source={source} />
-      {rows.length > 0 && rows.every(({ item }) => item.name === "") && (
+      {hasList && rows.every(({ item }) => item.name === "") && (
         <Note
           tone="amber"
-          message="No players found. Put one name on each line, or tick a line below."
+          message="No players found. Put one name on each line, or head a column “Name”."
         />
       )}
       {rows.length > 0 && (

@@ -13,7 +13,7 @@ import type { PlayerId, PlayerProfile, SessionId } from "@/types/records";
 
 import { readSession } from "./archiveThunks";
 import { selectPlan } from "./planSlice";
-import { addPlayerToSession, createPlayers, editPlayer } from "./playerThunks";
+import { addPlayerToSession, createPlayers, editPlayers } from "./playerThunks";
 import { createEngineContext, runCommand, startSession } from "./sessionThunks";
 import {
   selectOwnerKey,
@@ -60,7 +60,9 @@ export function addPlayerByName(sessionId: SessionId, profile: PlayerProfile): A
     } else if (isPresent(known.sessionPlayers, namesake.id)) {
       throw new RuleError("invalidInput", getNameTakenMessage(namesake.name));
     } else {
-      dispatch(editPlayer(namesake.id, { ...profile, name: namesake.name }));
+      dispatch(
+        editPlayers([{ playerId: namesake.id, profile: { ...profile, name: namesake.name } }]),
+      );
       dispatch(checkInPlayers(sessionId, [namesake.id]));
     }
   };
@@ -75,7 +77,7 @@ export function savePlayerProfile(playerId: PlayerId, profile: PlayerProfile): A
     if (namesake && getNameKey(profile.name) !== getNameKey(currentName)) {
       throw new RuleError("invalidInput", getNameTakenMessage(namesake.name));
     }
-    dispatch(editPlayer(playerId, profile));
+    dispatch(editPlayers([{ playerId, profile }]));
   };
 }
 
@@ -89,7 +91,7 @@ function saveImportedPlayers(rows: ImportRow[]): AppThunk<PlayerId[]> {
       const profile = { ...listedProfile, name: savedPlayer.name };
       return isMatch(savedPlayer, profile) ? [] : { playerId: savedPlayer.id, profile };
     });
-    for (const { playerId, profile } of edits) dispatch(editPlayer(playerId, profile));
+    dispatch(editPlayers(edits));
     return rows.flatMap(({ savedPlayer }) => savedPlayer?.id ?? newIds.splice(0, 1));
   };
 }

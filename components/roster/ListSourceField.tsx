@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Note } from "@/components/ui/Note";
+import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { SPACING } from "@/constants/layout";
 import type { ListSourceState } from "@/hooks/useListSource";
@@ -40,7 +41,7 @@ export function ListSourceField({ source }: { source: ListSourceState }) {
         <Button
           label="Paste"
           icon="clipboard-outline"
-          variant="tonal"
+          variant={text === "" ? "primary" : "secondary"}
           isCompact
           onPress={pasteText}
           style={styles.action}
@@ -54,6 +55,12 @@ export function ListSourceField({ source }: { source: ListSourceState }) {
           style={styles.action}
         />
       </View>
+      {text === "" && (
+        <Text variant="detail" isMuted>
+          Numbers, notes and the waitlist are left out for you. Skill, gender and rating are read if
+          the list has them. You check the result before anyone is added.
+        </Text>
+      )}
     </>
   );
 }

@@ -4,10 +4,13 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { Field } from "@/components/ui/Field";
 import { SPACING } from "@/constants/layout";
+import { useTheme } from "@/context/ThemeContext";
 import { FREE_COURT_LIMIT } from "@/engine/plan/limits";
 import { MAX_INITIAL_COURT_COUNT } from "@/engine/session/settings";
 import { usePaidAction } from "@/hooks/usePaidAction";
+import { useAppDispatch } from "@/hooks/useStore";
 import { playHaptic } from "@/lib/haptics";
+import { upgradeOpened } from "@/slices/upgradeSlice";
 import { formatCount } from "@/utils/formatCount";
 
 interface CourtCountChoiceProps {
@@ -15,16 +18,17 @@ interface CourtCountChoiceProps {
   onChange: (courtCount: number) => void;
 }
 
-const COURT_COUNTS = range(1, MAX_INITIAL_COURT_COUNT + 1);
-
 /** A row of numbers takes one tap where a stepper takes one for each court. */
 export function CourtCountChoice({ value, onChange }: CourtCountChoiceProps) {
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
   const extraCourts = usePaidAction("extraCourts");
+  const maxCount = extraCourts.isAllowed ? MAX_INITIAL_COURT_COUNT : FREE_COURT_LIMIT;
+  const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
 
   function selectCount(count: number) {
     playHaptic("selection");
-    if (count > FREE_COURT_LIMIT) extraCourts.runIfAllowed(() => onChange(count));
-    else onChange(count);
+    onChange(count);
   }
 
   return (
@@ -38,18 +42,26 @@ export function CourtCountChoice({ value, onChange }: CourtCountChoiceProps) {
         style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
-        {COURT_COUNTS.map((count) => (
+        {range(1, maxCount + 1).map((count) => (
           <Chip
             key={count}
             role="radio"
             label={String(count)}
             aria-label={formatCount(count, "court")}
             isSelected={count === value}
-            hasPaidMark={count > FREE_COURT_LIMIT && !extraCourts.isAllowed}
             onPress={() => selectCount(count)}
-            style={styles.chip}
+            style={[styles.chip, count === value && selectedStyle]}
           />
         ))}
+        {!extraCourts.isAllowed && (
+          <Chip
+            role="radio"
+            label={`${maxCount + 1} to ${MAX_INITIAL_COURT_COUNT} courts`}
+            isSelected={false}
+            hasPaidMark
+            onPress={() => dispatch(upgradeOpened("extraCourts"))}
+          />
+        )}
       </ScrollView>
     </Field>
   );

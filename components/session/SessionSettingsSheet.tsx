@@ -1,3 +1,5 @@
+import { type Ref, useImperativeHandle, useRef } from "react";
+
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { useCommand } from "@/hooks/useCommand";
@@ -11,7 +13,12 @@ interface SessionSettingsSheetProps {
   onClose: () => void;
 }
 
-function SettingsForm({ onSaved }: { onSaved: () => void }) {
+interface SettingsFormHandle {
+  saveSettings: () => void;
+}
+
+/** The form's state has to live inside the sheet, so the footer reaches it through `ref`. */
+function SettingsForm({ ref, onSaved }: { ref: Ref<SettingsFormHandle>; onSaved: () => void }) {
   const runCommand = useCommand();
   const form = useSessionForm(useSessionSelector((state) => state.session));
 
@@ -22,18 +29,20 @@ function SettingsForm({ onSaved }: { onSaved: () => void }) {
     }
   }
 
-  return (
-    <>
-      <SessionFields form={form} />
-      <Button label="Save" onPress={saveSettings} />
-    </>
-  );
+  useImperativeHandle(ref, () => ({ saveSettings }));
+  return <SessionFields form={form} />;
 }
 
 export function SessionSettingsSheet({ isOpen, onClose }: SessionSettingsSheetProps) {
+  const formRef = useRef<SettingsFormHandle>(null);
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Session settings">
-      <SettingsForm onSaved={onClose} />
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Session settings"
+      footer={<Button label="Save" onPress={() => formRef.current?.saveSettings()} />}
+    >
+      <SettingsForm ref={formRef} onSaved={onClose} />
     </Sheet>
   );
 }

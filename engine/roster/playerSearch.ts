@@ -38,5 +38,5 @@ export function searchPlayers<T extends { name: string }>(players: T[], query: s
 }
 
 export function getNameTakenMessage(name: string): string {
-  return `Another player is called ${name}. Add an initial.`;
+  return `Another player is called “${name}”. Add an initial.`;
 }

@@ -68,7 +68,7 @@ test("the mode can be changed mid-session", async ({ page }) => {
 
 test("paid session options open Upgrade on the free plan", async ({ page }) => {
   await page.goto("/new");
-  for (const control of [getRadio(page, "3 courts"), getButton(page, "Match length")]) {
+  for (const control of [getRadio(page, "3 to 30 courts"), getButton(page, "Match length")]) {
     await expect(control).toContainText("Pro");
     await control.click();
     await getButton(getSheet(page, "Upgrade to Pro"), "Close").click();

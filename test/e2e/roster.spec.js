@@ -36,7 +36,7 @@ test("a refused name gets an inline message and stays in the field", async ({ pa
   for (const [name, message] of [
     [" ", "Enter a name"],
     ["N".repeat(31), "Use 30 characters or fewer"],
-    ["mike", "Another player is called Mike. Add an initial."],
+    ["mike", "Another player is called “Mike”. Add an initial."],
   ]) {
     await submitPlayer(page, name);
     await expect(page.getByRole("alert")).toHaveText(message);

@@ -10,6 +10,7 @@ import {
   DATE_PATTERN,
   findAbsence,
   foldText,
+  isLowerCase,
   TIME_PATTERN,
   WEEKDAYS,
 } from "./vocabulary";
@@ -18,7 +19,7 @@ export interface LineContext {
   hasOnePersonPerLine: boolean;
   /** The line directly above names a player. */
   isAfterPlayer: boolean;
-  /** The last line that is not blank names a player. */
+  /** An earlier line names a player. */
   isAfterNames: boolean;
   /** False when most lines are bold, because emphasis then marks no heading. */
   isEmphasisRare: boolean;
@@ -34,17 +35,25 @@ export interface LineReading {
   isReply?: boolean;
 }
 
+export type ClassifiedLine = ChatLine & LineReading;
+
 const EMPHASIS_PATTERN = /^(?:#+ ?\p{L}.*|([*_=-]).*\1)$/u;
-const LABEL_PATTERN = /^(.{1,60}?)(?::(?!\d\d|\/\/)|(?<=list) [-–] )[*_\s]*(?=\S)/i;
+const LABEL_PATTERN =
+  /^(.{1,60}?)(?::(?!\d\d|\/\/)|(?<=list) [-–] |(?<=\bwe have|\bgot|\bso far) )[*_\s]*(?=\S)/i;
 const EVENT_LABEL_PATTERN = createExactPattern(`where, when, location, venue, place, address, date,
   time, cost, price, fee, level, format, bring, notes?, contact, coach, hosts?, hosted by,
   organi[sz]ers?, organi[sz]ed by, subject, from, lugar, lieu, ort`);
 const EVENT_ICON_PATTERN = /^[📍📅📆🗓⏰🕐-🕧💰💵💲]/u;
 const WEEKDAY_PATTERN = new RegExp(`^(?:(?:this|next) )?${WEEKDAYS}(?: (?:night|round robin))*$`);
 const TITLE_PATTERN =
-  /\b(?:round robin|(?:ladies|mens|womens|game) night|high school|sports hall)\b/;
-const QUANTITY_PATTERN = /^\d+ |^(?:max|min)\.? (?:\d\d|[68])/i;
+  /\b(?:round robin|(?:ladies|mens|womens|game) night|high school|sports hall|see y(?:ou|a))\b/;
+const QUANTITY_PATTERN = /^\P{L}{0,4}?(?<![.,\d])(?:\d+(?![.,]?\d)|(?:max|min)\.? (?:\d\d|[68]))/iu;
 const PLACEHOLDER_PATTERN = createExactPattern("free, x+, name, reserved");
+/** Event sites list these under an attendee's name, and tables above a column. */
+const ROLE_PATTERN = createExactPattern(
+  "(?:co |event )?(?:host|organi[sz]er), admin, name, player",
+);
+const MAX_DIVIDER_WORD_COUNT = 6;
 const SIGN_UP_PATTERN =
   /^(?:(?:im|i am|count me|me too|me|add me|yes|yep|in)(?: in)?(?: please| too| tonight| thanks)?(?: plus)?(?: \d)*|1)$/;
 
@@ -98,7 +107,9 @@ function readLabelledLine({ content, marker }: ChatLine): LineReading | null {
     ({ name, isProse }) => !isBlankValue(name) && !isProse,
   );
   if (section) return entries.length > 0 ? { entries, section } : skipLine("heading", section);
-  if (entries.length > 1) return { entries };
+  // Capitals tell "Tonight: Ana, Ben" from "Snacks: chips, fruit".
+  const names = entries.filter(({ name }) => isLowerCase(label) || !isLowerCase(name));
+  if (names.length > 1) return { entries: names };
 
   const { details, hasRemark, absence, guestCount } = parseEntry(content);
   const isAboutPlayer = hasRemark || absence || guestCount > 0 || Object.keys(details).length > 0;
@@ -132,21 +143,29 @@ function readUnmarkedLine(content: string, context: LineContext): LineReading {
     /:[*_]*$/.test(content.replace(EMOJI_PATTERN, "").trim());
   const isName = first !== undefined && first.name !== "" && !first.isProse;
 
-  if (isHeading || !isName) {
-    // A divider such as "FULL, waitlist below" counts only where it interrupts the names.
-    const isDivider = isHeading || context.isAfterNames;
-    if (isDivider && findAbsence(content.slice(0, MAX_ENTRY_LENGTH)) === "waitlist") {
-      return skipLine("heading", { absence: "waitlist", gender: null });
-    }
-    return isHeading ? skipLine("heading", PLAYING_SECTION) : skipLine("note");
-  }
+  if (isHeading || !isName) return readNonNameLine(content, isHeading, context);
 
   const foldedName = foldText(first.name);
-  if (EVENT_ICON_PATTERN.test(content) || TITLE_PATTERN.test(foldedName))
+  if (EVENT_ICON_PATTERN.test(content) || TITLE_PATTERN.test(foldedName)) {
     return skipLine("heading");
-  if (QUANTITY_PATTERN.test(first.name)) return skipLine("note");
+  }
+  if (QUANTITY_PATTERN.test(content) || ROLE_PATTERN.test(foldedName)) return skipLine("note");
   // Among names, "Sunday" and "Ana 7:30" are players. Above them, they are the date and the time.
   const titleSignalCount =
     Number(WEEKDAY_PATTERN.test(foldedName)) + Number(isSchedule(content, first));
   return titleSignalCount > (context.isAfterPlayer ? 1 : 0) ? skipLine("heading") : { entries };
+}
+
+/** A short line that interrupts the names, like "FULL, waitlist below", starts a section. */
+function readNonNameLine(content: string, isHeading: boolean, context: LineContext): LineReading {
+  const text = content.slice(0, MAX_ENTRY_LENGTH);
+  const isDivider =
+    context.isAfterNames && foldText(text).split(" ").length <= MAX_DIVIDER_WORD_COUNT;
+  if (!isHeading && !isDivider) return skipLine("note");
+  if (findAbsence(text) === "waitlist" && context.isAfterNames) {
+    return skipLine("heading", { absence: "waitlist", gender: null });
+  }
+  return isHeading || TIME_PATTERN.test(text)
+    ? skipLine("heading", PLAYING_SECTION)
+    : skipLine("note");
 }

@@ -85,15 +85,18 @@ function parseRows(text: string, delimiter: string): TableRow[] {
 
 function findHeaderLayout(rows: TableRow[], delimiter: string): TableLayout | null {
   const layouts = rows.flatMap(({ cells }, index) => {
-    if (cells.length < 2) return [];
+    const dataRows = rows.slice(index + 1).map((row) => row.cells);
+    if (cells.length < 2 || dataRows.every((row) => row.length < 2)) return [];
+    // A data row can hold a header's word, as in "Ana, Member, 3.5".
+    if (cells.some((cell) => /^\d[.,]\d+$/.test(cell))) return [];
     const columns = parseHeader(cells);
     if (hasNameColumn(columns)) return { delimiter, columns, firstDataIndex: index + 1 };
-    if ((columns.skill ?? columns.gender ?? columns.externalRating) === undefined) return [];
+    const { skill, level, gender, externalRating } = columns;
+    if ((skill ?? level ?? gender ?? externalRating) === undefined) return [];
 
-    const dataRows = rows.slice(index + 1).map((row) => row.cells);
     const { name, firstName, lastName } = inferColumns(dataRows).columns;
     const nameColumns = name === undefined ? { firstName, lastName } : { name };
-    if (!hasNameColumn(nameColumns) || dataRows.every((row) => row.length < 2)) return [];
+    if (!hasNameColumn(nameColumns)) return [];
     return { delimiter, columns: { ...columns, ...nameColumns }, firstDataIndex: index + 1 };
   });
   // A title such as "Players;;;" also looks like a header, but names fewer columns.
@@ -146,9 +149,9 @@ function isChatRow({ cells: [firstCell = ""], text }: TableRow): boolean {
   );
 }
 
-/** In "Ana Ruiz 3,5" the comma is part of the level. */
+/** In "Ana 3,5" and "Ana, 3,5" the last comma is part of the level. */
 function hasDecimalComma({ text }: TableRow): boolean {
-  return /^[^,]*\p{L}[ (-]+\d, \d+(?:[ )]|$)/u.test(text);
+  return /^[^,]*\p{L}[ (-]+\d, \d+(?:[ )]|$)|\p{L}, [1-5], [05](?:,|$)/u.test(text);
 }
 
 /** A header in any language has a word above every column of levels or genders. */

@@ -4,7 +4,6 @@ import { collapseWhitespace, EMOJI_PATTERN, hasLetter } from "./normalizeText";
 import {
   findAbsence,
   isLowerCase,
-  isLowerCasePhrase,
   isNonNameWord,
   isRemark,
   isSurnameParticle,
@@ -40,7 +39,8 @@ const GUEST_NAME_PATTERN =
   /^\S.*['’]s? (?:guest|friend|partner|wife|husband)$|^(?:guest|friend) of /i;
 const BRACKETS_PATTERN = /[([{【<]([^)\]}】>]*)(?:[)\]}】>]|$)/g;
 const NOTE_SEPARATOR = /\n|\s-+|-+\s|[–—;|=→]|(?<!dupr):|\.{2,}|…|(?<!\d),|,(?!\d)/i;
-const LEVEL_START_PATTERN = /(?:\b[MF]\/?)?\d+[.,]\d/;
+/** A letter before the level is a gender after a full name, and an initial in "Mike F 3.5". */
+const LEVEL_START_PATTERN = /(?:\b[MF]\/?|(?<=\S \S+ )[MF] )?\d+[.,]\d/;
 const WITHDRAWN_MARK_PATTERN = /^[*_]*~+[^~]+~|[❌✖✗✘🚫⛔]|\u0336/u;
 const NUMBER_WORDS = ["one", "two", "three"];
 
@@ -103,13 +103,18 @@ export function extractAsides(text: string): { mainText: string; asides: string[
   return { mainText, asides };
 }
 
+/** An emoji ends the name in "Ana 💰 ask Sam", but not in "Dev 🏓 Patel". */
+function replaceEmoji(emoji: string, index: number, text: string): string {
+  return isLowerCase(text.slice(index + emoji.length)) ? "\n" : " ";
+}
+
 function splitPhrases(text: string): { phrases: string[]; asides: string[] } {
   const { mainText, asides } = extractAsides(
     text
       .replace(PRICE_PATTERN, "\n")
       .replace(TIMES_PATTERN, "\n")
       .replace(/^\d[.,]\d+\+? /, "$&\n")
-      .replace(EMOJI_PATTERN, " ")
+      .replace(EMOJI_PATTERN, replaceEmoji)
       .replace(/[*~`]/g, " "),
   );
   const split = (part: string) => part.split(NOTE_SEPARATOR).map(collapseWhitespace);
@@ -121,8 +126,6 @@ function splitLeadingName(phrase: string): { name: string; remainder: string } {
   const levelIndex = phrase.search(LEVEL_START_PATTERN);
   const head = levelIndex === -1 ? phrase : phrase.slice(0, levelIndex).trimEnd();
   const words = head.split(" ");
-  if (isLowerCasePhrase(words)) return { name: "", remainder: phrase };
-
   const isCapitalized = !isLowerCase(head);
   const noteIndex = GUEST_NAME_PATTERN.test(head)
     ? -1
@@ -134,7 +137,7 @@ function splitLeadingName(phrase: string): { name: string; remainder: string } {
 /** Keeps the full stop of an initial or of "Jr.", and the quotes around a nickname. */
 function trimPunctuation(name: string): string {
   const trimmed = name
-    .replace(/^[^\p{L}\d]+|[\s!?_@#+/\\&-]+$/gu, "")
+    .replace(/^[^\p{L}\d]+|[\s!?_@#+/\\&-]+$|['’]s$/gu, "")
     .replace(/^([^"“”]*)["”]([^"“”]*)$/, "$1$2")
     .replace(/(?<=[\p{L}\p{M}]{2})(?<!\b[JS]n?r)\.$/u, "");
   return hasLetter(trimmed) ? trimmed : "";

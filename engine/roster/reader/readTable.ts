@@ -1,6 +1,7 @@
 import clamp from "lodash/clamp";
 import isNull from "lodash/isNull";
 import omitBy from "lodash/omitBy";
+import sortBy from "lodash/sortBy";
 
 import { MAX_EXTERNAL_ID_LENGTH } from "../profile";
 import { NUMBER_MARKER_PATTERN } from "./chatLines";
@@ -16,7 +17,7 @@ import {
 import { collapseWhitespace, EMOJI_PATTERN, hasLetter } from "./normalizeText";
 import { CONTACT_PATTERN, extractAsides, GUEST_PATTERN, parseEntry } from "./parseEntry";
 import { enterSection, parseSectionHeading, PLAYING_SECTION, type Section } from "./sections";
-import { type ColumnRole, hasNameColumn, parseHeader } from "./tableColumns";
+import { type ColumnRole, type Columns, hasNameColumn, parseHeader } from "./tableColumns";
 import { createExactPattern, findAbsence, foldText } from "./vocabulary";
 
 type CellReader = (role: ColumnRole) => string;
@@ -31,6 +32,7 @@ export function readTable(table: Table): ListItem[] {
   const { rows, firstDataIndex } = table;
   let { columns } = table;
   let section = PLAYING_SECTION;
+  const headerCellCount = rows[firstDataIndex - 1]?.cells.length ?? Infinity;
   const genders = new Set(rows.map(({ cells }) => cells[columns.gender ?? -1]?.toUpperCase()));
   // H is "hombre" or "homme". Beside it, M is "mujer" unless women are marked F.
   const genderAliases = new Map([["H", "M"]]);
@@ -48,11 +50,25 @@ export function readTable(table: Table): ListItem[] {
       if (heading) section = enterSection(section, heading);
       return createItem(row, { skipReason: "heading" });
     }
+    const cells = joinDecimalComma(row.cells, columns, headerCellCount);
     return readRow(row, section, (role) => {
-      const cell = row.cells[columns[role] ?? -1] ?? "";
+      const cell = cells[columns[role] ?? -1] ?? "";
       return role === "gender" ? (genderAliases.get(cell.toUpperCase()) ?? cell) : cell;
     });
   });
+}
+
+/** An unquoted "3,5" splits in two and makes its row longer than the header. */
+function joinDecimalComma(cells: string[], columns: Columns, headerCellCount: number): string[] {
+  const joinedCells = [...cells];
+  const levelIndexes = [columns.skill, columns.level, columns.externalRating];
+  for (const index of sortBy(levelIndexes.filter((index) => index !== undefined))) {
+    const value = joinedCells.slice(index, index + 2).join(",");
+    if (joinedCells.length > headerCellCount && /^\d,\d{1,3}$/.test(value)) {
+      joinedCells.splice(index, 2, value);
+    }
+  }
+  return joinedCells;
 }
 
 function readRow(row: TableRow, section: Section, getCell: CellReader): ListItem[] {
@@ -104,7 +120,7 @@ function readAbsence(getCell: CellReader): Absence | null {
   if (YES_PATTERN.test(foldText(getCell("waitlist")))) return "waitlist";
   const status = getCell("status");
   if (status === "") return null;
-  if (/^(?:n|false)$/i.test(status)) return "withdrawn";
+  if (/^(?:n$|false$|no[,!.])/i.test(status)) return "withdrawn";
   return parseSectionHeading(status)?.absence ?? findAbsence(status);
 }
 

@@ -26,34 +26,36 @@ function createWordSet(words: string): Set<string> {
 
 /** Words that are never part of a name. */
 const NON_NAME_WORDS = createWordSet(`
-  pickleball pickle dupr open play playing players courts session sessions signup signups sign list
-  roster lineup attendees participants members names club league ladder tournament social doubles
-  singles mixed mixer clinic drop dropin rsvp gym centre center recreation indoor outdoor ymca venue
-  location address parking entry fees cost maximum limit total spot spots slot slots spaces
-  available empty vacant tbd tba tbc full level levels skill rating balls paddles nets games reminder
-  note notes update updated edited deleted omitted forwarded message sent exported generated tonight
-  tonights today todays tomorrow yesterday morning afternoon evening weekly weekend week hello hey
-  thanks thank thx cheers regards please pls sorry welcome everyone anyone someone everybody folks
-  guys bring bringing brings add copy reply pay paid unpaid venmo zelle paypal owes confirmed
-  cancelled canceled cancel waitlist waitlisted maybe tentative probably arriving arrives arrive
-  leaving leaves running coming joining start starts starting need needs needed booked until
-  from with for and this that there here have your our who whos what when where if its
-  ill cant cannot wont dont not only yes okay lets beginner beginners intermediate advanced
-  hola gracias jugadores lista pistas canchas bonjour merci joueurs inscrits liste hallo danke bitte
-  spieler teilnehmer uhr obrigado jogadores pagado pago bezahlt`);
+  pickleball pickle dupr open play playing players courts session sessions signup signups sign
+  list roster lineup attendees participants members names club league ladder tournament social
+  doubles singles mixed mixer clinic drop dropin rsvp gym centre center recreation indoor
+  outdoor ymca venue location address parking entry fees cost maximum limit total spot spots
+  slot slots spaces available empty vacant tbd tba tbc full level levels lvl rated skill rating
+  balls paddles nets games reminder note notes update updated edited deleted omitted forwarded
+  message sent exported generated tonight tonights today todays tomorrow yesterday morning
+  afternoon evening weekly weekend week hello hey thanks thank thx cheers regards please pls
+  sorry welcome everyone anyone someone everybody folks guys bring bringing brings add copy
+  reply pay paid unpaid venmo zelle paypal owes confirmed cancelled canceled cancel waitlist
+  waitlisted maybe tentative probably arriving arrives arrive leaving leaves running coming
+  joining start starts starting need needs needed booked until from with for and this that there
+  here have your our who whos what when where if its ill cant cannot wont dont not only yes okay
+  lets beginner beginners intermediate advanced hola gracias jugadores lista pistas canchas
+  bonjour merci joueurs inscrits liste hallo danke bitte spieler teilnehmer uhr obrigado
+  jogadores pagado pago bezahlt`);
 
 /** Common words that are also names, such as Will, An, Court and Day. Capitals tell them apart. */
 const AMBIGUOUS_WORDS = createWordSet(`
-  the a an to at in on of or is be by it we us you me my all no so can will has was see let out up
-  off new late early cash free more left next last first time night day court park hall ball water
-  game good great fun guest member host sub sick injured away back after before but too just are how im
-  till fee max ok`);
+  the a an to at in on of or is be by it we us you me my all no so can will has was see let out
+  up off new late early cash free more left next last first time night day court park hall ball
+  water game good great fun guest member host sub sick injured away back after before but too
+  just are how im till fee max ok`);
 
 const SURNAME_PARTICLES = createWordSet(`
-  de del della der den di da das do dos du la las le los van von ter ten bin binti bint ibn al el y e`);
+  de del della der den di da das do dos du la las le los van von ter ten bin binti bint ibn al
+  el y e`);
 
 export const ABSENCE_PHRASES: Record<Absence, string> = {
-  waitlist: joinAlternatives(`wait ?list(?:ed)?, waiting(?: list)?, wl, reserves?, stand ?by,
+  waitlist: joinAlternatives(`wait ?list(?:ed)?, waiting(?: list)?, wl, res, reserves?, stand ?by,
     alternates?, back ?ups?, overflow, subs, substitutes, (?:lista de |en )?espera, suplentes?,
     reservas?, liste dattente, warteliste, wachtlijst, lista dattesa, riserve, dự bị, резерв,
     лист ожидания, запасные, 候补, 候補, キャンセル待ち, 대기자?, قائمة الانتظار, רשימת המתנה`),
@@ -78,7 +80,7 @@ const REMARK_PATTERN = new RegExp(
   `^${joinAlternatives(`(?:is |im )?(?:in|out)$, (?:has |not |un)?paid, owes, cash, venmo, zelle,
     confirmed, yes, maybe, tentative, probably, (?:will be |is |running |a bit )?late, arriv\\w+,
     leav\\w+, coming, bringing, until, till, from, new$, sub$, guest$, beginner$, intermediate$,
-    advanced$, dupr \\d, level \\d, skill \\d, cant, cannot, cancell?ed, waitlist(?:ed)?,
+    advanced$, dupr \\d, (?:level|lvl|rated) \\d, skill \\d, cant, cannot, cancell?ed, waitlist(?:ed)?,
     not (?:coming|playing)`)}`,
 );
 
@@ -113,13 +115,8 @@ export const UNSPACED_PROSE_PATTERN =
 /** `isCapitalized` says whether the writer used a capital at the start of the same entry. */
 export function isNonNameWord(word: string, isCapitalized: boolean): boolean {
   const folded = foldText(word).replace(/ /g, "");
-  if (NON_NAME_WORDS.has(folded) || /^(?:I['’]m|OUT)$/.test(word)) return true;
+  if (NON_NAME_WORDS.has(folded) || /^(?:I['’]m|OUT|w\/)$/.test(word)) return true;
   return isCapitalized && folded.length > 1 && isLowerCase(word) && AMBIGUOUS_WORDS.has(folded);
-}
-
-/** True for "see you" and "good game", but not for the name "Will Day". */
-export function isLowerCasePhrase(words: string[]): boolean {
-  return words.length > 1 && words.every((word) => AMBIGUOUS_WORDS.has(word));
 }
 
 export function isSurnameParticle(word: string): boolean {
