@@ -15,32 +15,34 @@ const UNUSED_ANDROID_PERMISSIONS = [
 ];
 
 /** The deployment's settings. Each is optional; with no Firebase project the app is local only. */
-function readDeployment() {
-  const { env } = process;
+function readDeployment(env) {
   return {
     firebase: env.FIREBASE_PROJECT_ID
-      ? { projectId: env.FIREBASE_PROJECT_ID, apiKey: readRequiredVariable("FIREBASE_API_KEY") }
+      ? {
+          projectId: env.FIREBASE_PROJECT_ID,
+          apiKey: readRequiredVariable(env, "FIREBASE_API_KEY"),
+        }
       : undefined,
-    linkBaseUrl: readOriginVariable("LINK_BASE_URL"),
-    privacyUrl: readUrlVariable("PRIVACY_URL")?.href,
-    termsUrl: readUrlVariable("TERMS_URL")?.href,
+    linkBaseUrl: readOriginVariable(env, "LINK_BASE_URL"),
+    privacyUrl: readUrlVariable(env, "PRIVACY_URL")?.href,
+    termsUrl: readUrlVariable(env, "TERMS_URL")?.href,
   };
 }
 
-function readRequiredVariable(name) {
-  const { [name]: value } = process.env;
+function readRequiredVariable(env, name) {
+  const value = env[name];
   if (!value) throw new Error(`The environment variable ${name} is required`);
   return value;
 }
 
-function readUrlVariable(name) {
-  const { [name]: value } = process.env;
+function readUrlVariable(env, name) {
+  const value = env[name];
   if (value && !URL.canParse(value)) throw new Error(`${name} must be a URL, got "${value}"`);
   return value ? new URL(value) : undefined;
 }
 
-function readOriginVariable(name) {
-  const url = readUrlVariable(name);
+function readOriginVariable(env, name) {
+  const url = readUrlVariable(env, name);
   if (url && url.pathname !== "/") throw new Error(`${name} must have no path, got "${url}"`);
   return url?.origin;
 }
@@ -48,7 +50,7 @@ function readOriginVariable(name) {
 module.exports = ({ projectRoot }) => {
   // Expo resolves paths against the project root, which is dev/ for the dev entry.
   const getAssetPath = (name) => path.relative(projectRoot, path.join(__dirname, "assets", name));
-  const deployment = readDeployment();
+  const deployment = readDeployment(process.env);
   const linkHosts = deployment.linkBaseUrl ? [new URL(deployment.linkBaseUrl).hostname] : [];
 
   return {

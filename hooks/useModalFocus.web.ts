@@ -1,5 +1,12 @@
 import { useEffect, useRef, useState, type RefObject } from "react";
 
+/** Focusing a field of a sheet that is still sliding in makes the browser scroll its clipped frame. */
+function resetClippedScroll({ target }: Event) {
+  if (target instanceof HTMLElement && getComputedStyle(target).overflowY === "hidden") {
+    target.scrollTop = 0;
+  }
+}
+
 /** Keeps the keyboard focus inside the topmost modal layer, and hands it back on close. */
 export function useModalFocus(isTopmost: boolean): RefObject<HTMLElement | null> {
   const layerRef = useRef<HTMLElement>(null);
@@ -14,7 +21,11 @@ export function useModalFocus(isTopmost: boolean): RefObject<HTMLElement | null>
     layer.tabIndex = -1;
     containFocus();
     document.addEventListener("focusin", containFocus);
-    return () => document.removeEventListener("focusin", containFocus);
+    layer.addEventListener("scroll", resetClippedScroll, { capture: true });
+    return () => {
+      document.removeEventListener("focusin", containFocus);
+      layer.removeEventListener("scroll", resetClippedScroll, { capture: true });
+    };
   }, [isTopmost]);
 
   useEffect(

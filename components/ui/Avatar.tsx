@@ -1,4 +1,3 @@
-import sumBy from "lodash/sumBy";
 import toArray from "lodash/toArray";
 import { StyleSheet, View } from "react-native";
 
@@ -26,7 +25,10 @@ function getInitials(name: string): string {
 }
 
 function getAvatarTone(name: string): Tone {
-  const checksum = sumBy([...name], (character) => character.charCodeAt(0));
+  const checksum = [...name].reduce(
+    (hash, character) => (hash * 33 + character.charCodeAt(0)) >>> 0,
+    0,
+  );
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? "neutral";
 }
 

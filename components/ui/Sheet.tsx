@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useState, type ReactNode } from "react";
-import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,15 +16,11 @@ import {
   SheetFooter,
   SheetHeader,
 } from "./SheetChrome";
-import { TextInputContext, type TextInputComponent } from "./TextInputContext";
+import { SheetTextInput } from "./SheetTextInput";
+import { TextInputContext } from "./TextInputContext";
 
 const MAX_SHEET_WIDTH = 560;
 const ANIMATION = { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) };
-
-// `BottomSheetTextInput` calls a native-only API on blur.
-const SheetTextInput = (
-  Platform.OS === "web" ? TextInput : BottomSheetTextInput
-) as TextInputComponent;
 
 interface SheetProps {
   isOpen: boolean;
@@ -34,7 +30,7 @@ interface SheetProps {
   subtitle?: string;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
-  /** Mounted only while the sheet is open. Keep the state of text fields inside it. */
+  /** Mounted only while the sheet is open. */
   children: ReactNode;
 }
 

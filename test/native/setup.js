@@ -77,6 +77,7 @@ jest.mock("expo-notifications", () => ({
   getDevicePushTokenAsync: jest.fn(async () => ({ data: "push-token" })),
   scheduleNotificationAsync: jest.fn(async () => "notification-id"),
   cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+  setNotificationHandler: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
