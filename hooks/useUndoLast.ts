@@ -3,15 +3,18 @@ import { getUndoableMatch } from "@/engine/records/history";
 import { playHaptic } from "@/lib/haptics";
 import { showToast } from "@/lib/toast";
 import { runCommand } from "@/slices/sessionThunks";
+import { selectSession } from "@/slices/workspaceSelectors";
 import type { AppThunk } from "@/store";
-import type { MatchId, SessionId } from "@/types/records";
+import type { SessionId } from "@/types/records";
 
 import { useGuardedDispatch } from "./useCommand";
 import { useCooldown } from "./useCooldown";
 import { useSessionSelector } from "./useStore";
 
-function undoAndReport(sessionId: SessionId, matchId: MatchId): AppThunk {
-  return (dispatch) => {
+function undoAndReport(sessionId: SessionId): AppThunk {
+  return (dispatch, getState) => {
+    const matchId = getUndoableMatch(selectSession(getState(), sessionId)?.pastMatches ?? [])?.id;
+    if (matchId === undefined) return;
     const { liveMatches, courts } = dispatch(runCommand(sessionId, { type: "undoMatch", matchId }));
     const courtId = liveMatches[matchId]?.placement.courtId;
     const court = courtId ? courts[courtId] : undefined;
@@ -23,14 +26,12 @@ function undoAndReport(sessionId: SessionId, matchId: MatchId): AppThunk {
 /** Undoes the latest result. A double tap undoes one match. */
 export function useUndoLast() {
   const sessionId = useSessionId();
-  const matchId = useSessionSelector((state) => getUndoableMatch(state.pastMatches)?.id);
+  const hasResult = useSessionSelector((state) => getUndoableMatch(state.pastMatches) !== null);
   const dispatchGuarded = useGuardedDispatch();
   const { isCoolingDown, runWithCooldown } = useCooldown();
 
   return {
-    canUndo: matchId !== undefined && !isCoolingDown,
-    undoLast: () => {
-      if (matchId) runWithCooldown(() => dispatchGuarded(undoAndReport(sessionId, matchId)));
-    },
+    canUndo: hasResult && !isCoolingDown,
+    undoLast: () => runWithCooldown(() => dispatchGuarded(undoAndReport(sessionId))),
   };
 }

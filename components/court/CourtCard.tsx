@@ -38,13 +38,13 @@ const EMPTY_STATES: Record<
   overPlanLimit: {
     label: "Not in use",
     tone: "violet",
-    message: `The free plan starts matches on the first ${FREE_COURT_LIMIT} courts only`,
+    message: `The free plan uses the first ${FREE_COURT_LIMIT} courts only`,
   },
   removed: { label: "Removed", tone: "neutral", message: "This court is no longer in use" },
 };
 
 const PENDING_STATUS_LABELS: Partial<Record<CourtStatus, string>> = {
-  held: "Holds to mix",
+  held: "Mixes next",
   paused: "Pauses next",
 };
 

@@ -58,7 +58,7 @@ export function CourtTeams({ match, onScoreAdjust, ...playerProps }: CourtTeamsP
     );
   };
 
-  return <TeamColumns teams={match} renderTeam={renderTeam} />;
+  return <TeamColumns teams={match} renderTeam={renderTeam} ruleLeadLength={29} />;
 }
 
 const styles = StyleSheet.create({

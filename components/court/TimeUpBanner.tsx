@@ -40,7 +40,7 @@ export function TimeUpBanner({ title, onDismiss }: TimeUpBannerProps) {
 const styles = StyleSheet.create({
   banner: { position: "absolute", top: 0, left: 0, right: 0, boxShadow: SHADOWS.raised },
   content: {
-    minHeight: 57,
+    minHeight: 56,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { BreakRow } from "@/components/queue/BreakRow";
 import { QueueMatchCard } from "@/components/queue/QueueMatchCard";
 import { WaitingRow } from "@/components/queue/WaitingRow";
-import { Note } from "@/components/ui/Note";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
 import type { PlayerId } from "@/types/records";
@@ -60,8 +59,6 @@ export function BoardRow({ item, onOpenSheet, onCommands, ...playerProps }: Boar
           {item.text}
         </Text>
       );
-    case "warning":
-      return <Note tone="amber" message={item.text} style={styles.block} />;
     case "waiting":
       return (
         <View testID="waiting-row" style={styles.row}>

@@ -4,10 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { LinkOfflineNote } from "@/components/share/LinkOfflineNote";
 import { Note } from "@/components/ui/Note";
 import { SPACING } from "@/constants/layout";
+import { explainUnmatchable, findUnmatchablePlayers } from "@/engine/rotation/explain";
 import { getUsableCourts } from "@/engine/session/courts";
 import { filterEmptyCourts, getMatchesOnCourt } from "@/engine/session/queue";
+import { usePlayerNames } from "@/hooks/usePlayerNames";
 import type { Plan, SessionState } from "@/types/session";
+import { getPlayerName } from "@/utils/playerNames";
 
+import { BracketNote } from "./BracketNote";
 import { CountTiles } from "./CountTiles";
 import type { BoardHandlers } from "./live.types";
 
@@ -27,6 +31,7 @@ export function BoardSummary({
   onCommands,
 }: BoardSummaryProps) {
   const navigation = useNavigation();
+  const names = usePlayerNames();
   const { id: sessionId, isLastGames } = state.session;
   const courts = getUsableCourts(state.courts, plan);
   const inPlayCount = getMatchesOnCourt(state).length;
@@ -43,6 +48,14 @@ export function BoardSummary({
         waitingCount={waitingCount}
         onWaitingPress={onWaitingPress}
       />
+      <BracketNote state={state} />
+      {findUnmatchablePlayers(state).map((playerId) => (
+        <Note
+          key={playerId}
+          tone="amber"
+          message={explainUnmatchable(getPlayerName(names, playerId).text)}
+        />
+      ))}
       {isLastGames && inPlayCount > 0 && (
         <Note
           icon="flag"

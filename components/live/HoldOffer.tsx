@@ -4,6 +4,7 @@ import { shallowEqual } from "react-redux";
 import { Note } from "@/components/ui/Note";
 import { getCourtsToHold } from "@/engine/session/holdOffer";
 import { useSessionSelector } from "@/hooks/useStore";
+import { showToast } from "@/lib/toast";
 import type { Timestamp } from "@/types/records";
 import type { Plan } from "@/types/session";
 
@@ -18,13 +19,15 @@ export function HoldOffer({ plan, now, onCommands }: HoldOfferProps) {
   const courtIds = useSessionSelector((state) => getCourtsToHold(state, plan, now), shallowEqual);
   if (courtIds.length === 0) return null;
 
-  const holdCourts = () =>
+  const holdCourts = () => {
     onCommands(...courtIds.map((courtId) => ({ type: "holdCourt" as const, courtId })));
+    showToast("One court will wait for another to finish");
+  };
   return (
     <Note
       tone="green"
       icon="shuffle"
-      message="Groups only mix if one court waits for another."
+      message="Same groups every game?"
       action={{ label: "Hold to mix", onPress: holdCourts }}
       style={styles.offer}
     />

@@ -4,12 +4,12 @@ import { memo, useCallback, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/context/ThemeContext";
-import { getDisplayNames } from "@/engine/roster/displayNames";
 import { getQueueCards } from "@/engine/session/queue";
 import { useClockSelector } from "@/hooks/useClockSelector";
 import { useCommand } from "@/hooks/useCommand";
 import { useCooldown } from "@/hooks/useCooldown";
 import { useLineupState } from "@/hooks/useLineupState";
+import { usePlayerNames } from "@/hooks/usePlayerNames";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectPlan } from "@/slices/planSlice";
@@ -31,12 +31,13 @@ import type { OpenSheet } from "./live.types";
 import { QueueDock } from "./QueueDock";
 import { QUEUE_PANEL_WIDTH, useBoardLayout } from "./useBoardLayout";
 
-/** The courts and the queue: one list over a dock on a phone, two lists on a wide screen. */
+/** The courts and the queue: one list over a dock, or two lists side by side. */
 export const LiveBoard = memo(function LiveBoard({ onOpenSheet }: { onOpenSheet: OpenSheet }) {
   const { colors } = useTheme();
-  const { isWide, columnCount } = useBoardLayout();
+  const { isWide, hasQueuePanel, columnCount } = useBoardLayout();
   const isMotionReduced = useReducedMotion();
   const state = useLineupState();
+  const names = usePlayerNames();
   const plan = useAppSelector(selectPlan);
   // Estimated waits are shown to the minute.
   const now = useClockSelector((time) => time - (time % MINUTE_MS));
@@ -51,7 +52,6 @@ export const LiveBoard = memo(function LiveBoard({ onOpenSheet }: { onOpenSheet:
     [runCommand, runWithCooldown],
   );
 
-  const names = getDisplayNames(state.sessionPlayers);
   const { pinned, others } = getQueueEntries(getQueueCards(state));
   const courtItems = getCourtItems(state, plan, columnCount);
   const laterItems = createSection("Also in the queue", getCardItems(others));
@@ -71,22 +71,26 @@ export const LiveBoard = memo(function LiveBoard({ onOpenSheet }: { onOpenSheet:
         <BoardList
           ref={listRef}
           testID="court-list"
-          items={isWide ? courtItems : [...courtItems, ...laterItems, ...playerItems]}
+          items={hasQueuePanel ? courtItems : [...courtItems, ...laterItems, ...playerItems]}
           header={
             <BoardSummary
               state={state}
               plan={plan}
               waitingCount={waitingCount}
-              onWaitingPress={!isWide && playerItems.length > 0 ? scrollToPlayers : undefined}
+              onWaitingPress={
+                !hasQueuePanel && playerItems.length > 0 ? scrollToPlayers : undefined
+              }
               onCommands={onCommands}
             />
           }
           {...listProps}
         />
         {waitingCount === 0 && <HoldOffer plan={plan} now={now} onCommands={onCommands} />}
-        {!isWide && <QueueDock entries={pinned} names={names} onOpenSheet={onOpenSheet} />}
+        {!hasQueuePanel && (
+          <QueueDock entries={pinned} isWide={isWide} names={names} onOpenSheet={onOpenSheet} />
+        )}
       </View>
-      {isWide && (
+      {hasQueuePanel && (
         <View style={[styles.queuePanel, { borderColor: colors.border }]}>
           <BoardList
             testID="queue-list"

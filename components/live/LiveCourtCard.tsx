@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { CourtCard } from "@/components/court/CourtCard";
-import { Button } from "@/components/ui/Button";
+import { CardAction } from "@/components/match/CardAction";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useSessionSelector } from "@/hooks/useStore";
 import { upgradeOpened } from "@/slices/upgradeSlice";
@@ -35,29 +35,19 @@ export const LiveCourtCard = memo(function LiveCourtCard({
   const renderAction = () => {
     if (match) {
       return (
-        <Button
+        <CardAction
           label="Finish match"
-          isCompact
           onPress={() => onOpenSheet({ type: "finish", matchId: match.id })}
         />
       );
     }
     if (isOverPlanLimit) {
-      return (
-        <Button
-          label="Upgrade"
-          variant="upgrade"
-          isCompact
-          onPress={() => dispatch(upgradeOpened("extraCourts"))}
-        />
-      );
+      return <CardAction label="Upgrade" onPress={() => dispatch(upgradeOpened("extraCourts"))} />;
     }
     if (court.status === "open") return null;
     return (
-      <Button
+      <CardAction
         label={court.status === "held" ? "Play now" : "Resume"}
-        variant="secondary"
-        isCompact
         onPress={() => onCommands({ type: "resumeCourt", courtId: court.id })}
       />
     );

@@ -61,5 +61,5 @@ export const LiveHeader = memo(function LiveHeader({ onOpenSheet }: { onOpenShee
 const styles = StyleSheet.create({
   inlineToolbar: { width: 390 },
   // The negative margin covers the header's border, so that the two read as one bar.
-  stackedToolbar: { marginTop: -SPACING.xs, paddingBottom: SPACING.xs, borderBottomWidth: 1 },
+  stackedToolbar: { marginTop: -1, paddingBottom: 2, borderBottomWidth: 1 },
 });

@@ -70,7 +70,7 @@ export function LiveToolbar({ onOpenSheet, style }: LiveToolbarProps) {
       <ToolbarButton
         label="Undo last"
         icon="arrow-undo"
-        tone="amber"
+        tone={canUndo ? "amber" : undefined}
         isDisabled={!canUndo}
         onPress={undoLast}
       />

@@ -4,11 +4,10 @@ import { View } from "react-native";
 import { PlayerSeat } from "@/components/match/PlayerSeat";
 import { SearchField } from "@/components/ui/SearchField";
 import { Text } from "@/components/ui/Text";
-import { getDisplayNames } from "@/engine/roster/displayNames";
-import { getNameKey } from "@/engine/roster/nameKey";
+import { searchPlayers } from "@/engine/roster/playerSearch";
 import { useLineupState } from "@/hooks/useLineupState";
+import { usePlayerNames } from "@/hooks/usePlayerNames";
 import type { PlayerId } from "@/types/records";
-import { getPlayerName } from "@/utils/playerNames";
 
 import { getPlayerLocations } from "./playerLocations";
 
@@ -24,12 +23,10 @@ interface PlayerPickerProps {
 export function PlayerPicker({ playerIds, onPick }: PlayerPickerProps) {
   const [query, setQuery] = useState("");
   const state = useLineupState();
-  const names = getDisplayNames(state.sessionPlayers);
+  const names = usePlayerNames();
   const locations = getPlayerLocations(state);
-  const queryKey = getNameKey(query);
-  const matchingIds = playerIds.filter((id) =>
-    getNameKey(getPlayerName(names, id).text).includes(queryKey),
-  );
+  const players = playerIds.flatMap((id) => state.sessionPlayers[id] ?? []);
+  const matchingIds = searchPlayers(players, query).map(({ id }) => id);
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from "react-native";
 
 import { QueueStrip } from "@/components/queue/QueueStrip";
+import { SHADOWS } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import type { PlayerNames } from "@/utils/playerNames";
 
@@ -9,12 +10,13 @@ import type { OpenSheet } from "./live.types";
 
 interface QueueDockProps {
   entries: QueueEntry[];
+  isWide: boolean;
   names: PlayerNames;
   onOpenSheet: OpenSheet;
 }
 
-/** Keeps the front of the queue in view on a phone, however far the courts are scrolled. */
-export function QueueDock({ entries, names, onOpenSheet }: QueueDockProps) {
+/** Keeps the front of the queue in view, however far the courts are scrolled. */
+export function QueueDock({ entries, isWide, names, onOpenSheet }: QueueDockProps) {
   const { colors } = useTheme();
 
   return (
@@ -22,12 +24,13 @@ export function QueueDock({ entries, names, onOpenSheet }: QueueDockProps) {
       alwaysBounceVertical={false}
       scrollsToTop={false}
       style={[styles.dock, { backgroundColor: colors.border }]}
-      contentContainerStyle={styles.strips}
+      contentContainerStyle={[styles.strips, isWide && styles.row]}
     >
       {entries.map((entry) => (
         <QueueStrip
           key={entry.slot}
           {...entry}
+          style={isWide && styles.cell}
           names={names}
           onCardPress={({ match }) => onOpenSheet({ type: "card", matchId: match.id })}
         />
@@ -37,7 +40,9 @@ export function QueueDock({ entries, names, onOpenSheet }: QueueDockProps) {
 }
 
 const styles = StyleSheet.create({
-  dock: { flexGrow: 0, flexShrink: 0, maxHeight: "40%" },
+  dock: { flexGrow: 0, flexShrink: 0, maxHeight: "40%", boxShadow: SHADOWS.raised },
   // The dock's background shows through as dividers.
   strips: { gap: 1, paddingTop: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap" },
+  cell: { flexGrow: 1, flexBasis: "40%" },
 });

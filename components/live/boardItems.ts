@@ -3,8 +3,6 @@ import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
 import { getPlayerIds, PLAYERS_PER_MATCH } from "@/engine/records/match";
-import { getDisplayNames } from "@/engine/roster/displayNames";
-import { explainUnmatchable, findUnmatchablePlayers } from "@/engine/rotation/explain";
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
 import { estimateWaits, type WaitEstimate } from "@/engine/rotation/waitEstimates";
 import { isHoldWaiting } from "@/engine/session/courtHolds";
@@ -13,7 +11,7 @@ import { getAvailableIds, getMatchesOnCourt } from "@/engine/session/queue";
 import type { QueueCard, QueueSlot } from "@/types/board";
 import type { Court, Match, MatchId, PlayerId, Timestamp } from "@/types/records";
 import type { Plan, SessionState } from "@/types/session";
-import { getPlayerName } from "@/utils/playerNames";
+import { formatCount } from "@/utils/formatCount";
 
 export interface CourtEntry {
   court: Court;
@@ -32,7 +30,7 @@ export interface QueueEntry {
 export type BoardItem = { key: string } & (
   | { type: "courts"; entries: CourtEntry[]; columnCount: number }
   | ({ type: "card" } & QueueEntry)
-  | { type: "heading" | "warning"; text: string }
+  | { type: "heading"; text: string }
   | { type: "waiting"; estimate: WaitEstimate }
   | { type: "break"; playerId: PlayerId }
 );
@@ -41,8 +39,7 @@ function explainOpenCourt(state: SessionState): string {
   if (state.session.isLastGames) return "No more matches start";
   if (isHoldWaiting(state)) return "Waiting for the next court to finish";
   const missingCount = PLAYERS_PER_MATCH - getAvailableIds(state).length;
-  if (missingCount > 0)
-    return `Needs ${missingCount} more ${missingCount === 1 ? "player" : "players"}`;
+  if (missingCount > 0) return `Needs ${formatCount(missingCount, "more player")}`;
   return state.session.mode === "roundRobinIndividual"
     ? "Waiting for the round to finish"
     : "Waiting for players";
@@ -108,18 +105,12 @@ export function createSection(title: string, items: BoardItem[]): BoardItem[] {
 
 /** The waiting list, followed by the players on a break. */
 export function getPlayerItems(state: SessionState, plan: Plan, now: Timestamp): BoardItem[] {
-  const names = getDisplayNames(state.sessionPlayers);
   const waitSource = {
     ...getQueueDigest(state),
     courts: getUsableCourts(state.courts, plan),
     matches: Object.values(state.liveMatches),
     isLastGames: state.session.isLastGames,
   };
-  const warningItems = findUnmatchablePlayers(state).map((playerId): BoardItem => ({
-    type: "warning",
-    key: `warning/${playerId}`,
-    text: explainUnmatchable(getPlayerName(names, playerId).text),
-  }));
   const waitingItems = estimateWaits(waitSource, now).map((estimate): BoardItem => ({
     type: "waiting",
     key: `waiting/${estimate.position}`,
@@ -134,7 +125,7 @@ export function getPlayerItems(state: SessionState, plan: Plan, now: Timestamp):
     playerId: id,
   }));
   return [
-    ...createSection("Waiting list", [...warningItems, ...waitingItems]),
+    ...createSection("Waiting list", waitingItems),
     ...createSection("On a break", breakItems),
   ];
 }

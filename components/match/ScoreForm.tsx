@@ -87,7 +87,7 @@ export function ScoreForm({
   return (
     <>
       <Note {...getGuidance(score, rules, hasSubmitted)} style={styles.guidance} />
-      <TeamColumns teams={teams} renderTeam={renderTeam} />
+      <TeamColumns teams={teams} renderTeam={renderTeam} ruleLeadLength={10} />
     </>
   );
 }

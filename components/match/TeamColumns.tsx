@@ -9,16 +9,18 @@ import { VsRule } from "./VsRule";
 interface TeamColumnsProps {
   teams: Teams;
   renderTeam: (playerIds: PlayerId[], side: TeamSide) => ReactNode;
+  /** Aligns "VS" with the names when the columns hold more than names. */
+  ruleLeadLength?: number;
 }
 
 /** Lays out two teams on either side of the net. With large system text it stacks them. */
-export function TeamColumns({ teams, renderTeam }: TeamColumnsProps) {
+export function TeamColumns({ teams, renderTeam, ruleLeadLength }: TeamColumnsProps) {
   const isSideBySide = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
 
   return (
     <View style={[styles.teams, isSideBySide && styles.row]}>
       <View style={isSideBySide && styles.column}>{renderTeam(teams.teamA, "A")}</View>
-      <VsRule isVertical={isSideBySide} />
+      <VsRule isVertical={isSideBySide} leadLength={ruleLeadLength} />
       <View style={isSideBySide && styles.column}>{renderTeam(teams.teamB, "B")}</View>
     </View>
   );

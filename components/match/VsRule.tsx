@@ -4,17 +4,24 @@ import { Text } from "@/components/ui/Text";
 import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 
-export function VsRule({ isVertical = false }: { isVertical?: boolean }) {
+interface VsRuleProps {
+  isVertical?: boolean;
+  /** The length of the line above a vertical rule's label, which is otherwise centred. */
+  leadLength?: number;
+}
+
+export function VsRule({ isVertical = false, leadLength }: VsRuleProps) {
   const { colors } = useTheme();
-  const line = <View style={[styles.line, { backgroundColor: colors.border }]} />;
+  const lineStyle = [styles.line, { backgroundColor: colors.border }];
+  const leadStyle = isVertical && leadLength !== undefined && { flexGrow: 0, height: leadLength };
 
   return (
     <View style={[styles.rule, isVertical ? styles.vertical : styles.horizontal]}>
-      {line}
+      <View style={[lineStyle, leadStyle]} />
       <Text variant="caption" isMuted maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         VS
       </Text>
-      {line}
+      <View style={lineStyle} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { Fragment } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { CardNote } from "@/components/match/CardNote";
 import { PlayerName } from "@/components/match/PlayerName";
@@ -25,6 +26,7 @@ interface QueueStripProps {
   card: QueueCard | undefined;
   names: PlayerNames;
   onCardPress: (card: QueueCard) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
@@ -43,7 +45,18 @@ function CompactLineup({ teams, names }: { teams: Teams; names: PlayerNames }) {
   if (hasOpenSeats(teams)) {
     return (
       <View style={styles.fill}>
-        <View style={[styles.row, styles.namedSeats]}>{renderNames(teams.teamA)}</View>
+        <View style={styles.row}>
+          {renderNames(teams.teamA).map((name, index) => (
+            <Fragment key={index}>
+              {index > 0 && (
+                <Text variant="label" isMuted {...TEXT_PROPS}>
+                  ·
+                </Text>
+              )}
+              {name}
+            </Fragment>
+          ))}
+        </View>
         <Text variant="caption" isMuted {...TEXT_PROPS}>
           {formatOpenSeats(teams)}
         </Text>
@@ -61,8 +74,8 @@ function CompactLineup({ teams, names }: { teams: Teams; names: PlayerNames }) {
   );
 }
 
-/** A queue card reduced to two lines, for the dock on a phone. */
-export function QueueStrip({ slot, card, names, onCardPress }: QueueStripProps) {
+/** A queue card reduced to two lines, for the dock. */
+export function QueueStrip({ slot, card, names, onCardPress, style }: QueueStripProps) {
   const { title, tone } = QUEUE_SLOTS[slot];
   const { accent, fill } = useTheme().tones[tone];
   const heading = (
@@ -82,7 +95,7 @@ export function QueueStrip({ slot, card, names, onCardPress }: QueueStripProps) 
     <View
       role="group"
       aria-label={title}
-      style={[styles.strip, { backgroundColor: fill, borderLeftColor: accent }]}
+      style={[styles.strip, { backgroundColor: fill, borderLeftColor: accent }, style]}
     >
       {card ? (
         <Touchable
@@ -108,13 +121,12 @@ export function QueueStrip({ slot, card, names, onCardPress }: QueueStripProps) 
 }
 
 const styles = StyleSheet.create({
-  strip: { borderLeftWidth: 3 },
+  strip: { justifyContent: "center", borderLeftWidth: 3 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   content: { paddingLeft: 9, paddingRight: SPACING.md, paddingVertical: 6 },
   target: { minHeight: MIN_TARGET_SIZE },
   heading: { width: "27%" },
   title: { fontWeight: "800" },
   fill: { flex: 1 },
-  namedSeats: { gap: SPACING.lg },
   trailingTeam: { alignItems: "flex-end" },
 });

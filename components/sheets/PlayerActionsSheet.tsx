@@ -5,10 +5,10 @@ import { ActionRow } from "@/components/ui/ActionRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { getPlayerMatches } from "@/engine/records/history";
 import { getPlayerIds, isFinished, isRotationCard } from "@/engine/records/match";
-import { getDisplayNames } from "@/engine/roster/displayNames";
 import { getMatchesOnCourt, getQueuedMatches } from "@/engine/session/queue";
 import { getSwapCandidates } from "@/engine/session/replacementCandidates";
 import { useLineupState } from "@/hooks/useLineupState";
+import { usePlayerNames } from "@/hooks/usePlayerNames";
 import type { AttendanceStatus, Match, PlayerId } from "@/types/records";
 import { getPlayerName } from "@/utils/playerNames";
 
@@ -18,6 +18,7 @@ interface PlayerActionsSheetProps extends LiveSheetProps {
 
 export function PlayerActionsSheet({ playerId, onOpenSheet, onClose }: PlayerActionsSheetProps) {
   const state = useLineupState();
+  const names = usePlayerNames();
   const runAndClose = useSheetCommand(onClose);
   const setStatus = (status: AttendanceStatus) =>
     runAndClose({ type: "setAttendance", playerIds: [playerId], status });
@@ -37,7 +38,7 @@ export function PlayerActionsSheet({ playerId, onOpenSheet, onClose }: PlayerAct
   return (
     <Sheet
       isOpen
-      title={getPlayerName(getDisplayNames(state.sessionPlayers), playerId).text}
+      title={getPlayerName(names, playerId).text}
       subtitle={`${location} · ${gameCount} played`}
       onClose={onClose}
     >

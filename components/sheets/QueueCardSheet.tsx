@@ -5,10 +5,11 @@ import { ActionRow } from "@/components/ui/ActionRow";
 import { Note } from "@/components/ui/Note";
 import { Sheet } from "@/components/ui/Sheet";
 import { isRotationCard } from "@/engine/records/match";
-import { getDisplayNames } from "@/engine/roster/displayNames";
 import { explainCard } from "@/engine/rotation/explain";
+import { isCheckedIn } from "@/engine/session/attendance";
 import { getQueueCards } from "@/engine/session/queue";
 import { useLineupState } from "@/hooks/useLineupState";
+import { usePlayerNames } from "@/hooks/usePlayerNames";
 import type { QueueCard } from "@/types/board";
 import type { Match, PlayerId } from "@/types/records";
 import { getPlayerName } from "@/utils/playerNames";
@@ -26,13 +27,17 @@ function getSheetSubtitle(card: QueueCard): string {
 
 export function QueueCardSheet({ match, onOpenSheet, onClose }: QueueCardSheetProps) {
   const state = useLineupState();
+  const names = usePlayerNames();
   const matchId = match.id;
   const card = getQueueCards(state).find((other) => other.match.id === matchId);
   if (!card) return null;
 
-  const names = getDisplayNames(state.sessionPlayers);
   const getName = (playerId: PlayerId) => getPlayerName(names, playerId).text;
   const note = getCardNote(card, names);
+  // A bracket match simply waits for players who are on another court.
+  const replaceableIds = card.unavailableIds.filter(
+    (id) => match.fixture === null || !isCheckedIn(state, id),
+  );
 
   return (
     <Sheet
@@ -57,7 +62,7 @@ export function QueueCardSheet({ match, onOpenSheet, onClose }: QueueCardSheetPr
           onPress={() => onOpenSheet({ type: "finish", matchId })}
         />
       )}
-      {card.unavailableIds.map((outgoingId) => (
+      {replaceableIds.map((outgoingId) => (
         <ActionRow
           key={outgoingId}
           icon="medkit-outline"

@@ -3,9 +3,9 @@ import { PlayerPicker } from "@/components/live/PlayerPicker";
 import { useSheetCommand } from "@/components/live/useSheetCommand";
 import { Note } from "@/components/ui/Note";
 import { Sheet } from "@/components/ui/Sheet";
-import { getDisplayNames } from "@/engine/roster/displayNames";
 import { getSubstituteCandidates } from "@/engine/session/replacementCandidates";
 import { useLineupState } from "@/hooks/useLineupState";
+import { usePlayerNames } from "@/hooks/usePlayerNames";
 import type { Match, PlayerId } from "@/types/records";
 import { getPlayerName } from "@/utils/playerNames";
 
@@ -16,8 +16,9 @@ interface SubstituteSheetProps extends LiveSheetProps {
 
 export function SubstituteSheet({ match, outgoingId, onOpenSheet, onClose }: SubstituteSheetProps) {
   const state = useLineupState();
+  const names = usePlayerNames();
   const runAndClose = useSheetCommand(onClose);
-  const name = getPlayerName(getDisplayNames(state.sessionPlayers), outgoingId);
+  const name = getPlayerName(names, outgoingId);
   const candidateIds = getSubstituteCandidates(state, match);
 
   return (

@@ -1,9 +1,9 @@
 import { PlayerPicker } from "@/components/live/PlayerPicker";
 import { useSheetCommand } from "@/components/live/useSheetCommand";
 import { Sheet } from "@/components/ui/Sheet";
-import { getDisplayNames } from "@/engine/roster/displayNames";
 import { getSwapCandidates } from "@/engine/session/replacementCandidates";
 import { useLineupState } from "@/hooks/useLineupState";
+import { usePlayerNames } from "@/hooks/usePlayerNames";
 import type { PlayerId } from "@/types/records";
 import { getPlayerName } from "@/utils/playerNames";
 
@@ -14,8 +14,9 @@ interface SwapSheetProps {
 
 export function SwapSheet({ playerId, onClose }: SwapSheetProps) {
   const state = useLineupState();
+  const names = usePlayerNames();
   const runAndClose = useSheetCommand(onClose);
-  const name = getPlayerName(getDisplayNames(state.sessionPlayers), playerId);
+  const name = getPlayerName(names, playerId);
 
   return (
     <Sheet
