@@ -1,5 +1,6 @@
 import orderBy from "lodash/orderBy";
 import sortBy from "lodash/sortBy";
+import { getChainMatches, getSubstitutions } from "@/engine/records/history";
 import { getChainId, getPlayerIds, hasPoints, isFinished } from "@/engine/records/match";
 import { putMatches } from "@/engine/records/putMatches";
 import { putRecords, updateRecord } from "@/engine/records/writeRecord";
@@ -33,11 +34,14 @@ function resolveLockConflicts(state: SessionState, { now, stamp }: EngineContext
 /** A match and its substitutions are one game: the latest result stays, or else one live match. */
 function resolveChainConflicts(state: SessionState, { stamp }: EngineContext): SessionState {
   const liveMatches = Object.values(state.liveMatches);
-  const chainIds = new Set(state.pastMatches.concat(liveMatches).map((match) => match.originalId));
-  const isInChain = (match: Match) => chainIds.has(getChainId(match));
+  const substitutions = getSubstitutions(state.pastMatches).concat(
+    liveMatches.filter((match) => match.originalId !== null),
+  );
+  const chainIds = new Set(substitutions.map(getChainId));
+  const pastMatches = [...chainIds].flatMap((id) => getChainMatches(state.pastMatches, id));
   const candidates = [
-    ...state.pastMatches.filter(isInChain).filter(isFinished).reverse(),
-    ...sortByPrecedence(liveMatches.filter(isInChain)),
+    ...pastMatches.filter(isFinished).reverse(),
+    ...sortByPrecedence(liveMatches.filter((match) => chainIds.has(getChainId(match)))),
   ];
   const duplicates = findConflictingItems(candidates, (match) => [getChainId(match)]);
   const struckMatches = duplicates

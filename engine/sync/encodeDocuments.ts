@@ -10,7 +10,7 @@ export function encodeRecord<T extends SyncedRecord>({ syncState, ...fields }: T
   return { ...fields, ownerId };
 }
 
-/** Encodes the unsent records, and the session document, as the revision after the cursor. */
+/** Encodes the session and the records that `preparePush` marked, as the revision after the cursor. */
 export function encodePush(state: SessionState, ownerId: string, now: Timestamp): SessionPush {
   const records = getUnsentRecords(state);
   const encode = <T extends SyncedRecord>(record: T) => ({
@@ -28,6 +28,8 @@ export function encodePush(state: SessionState, ownerId: string, now: Timestamp)
     sessionPlayers: records.sessionPlayers.map(encode),
     courts: records.courts.map(encode),
     partnerLocks: records.partnerLocks.map(encode),
-    matches: records.matches.map((match) => ({ ...encode(match), status: getMatchStatus(match) })),
+    matches: records.matches
+      .filter((match) => match.syncState === "dirty")
+      .map((match) => ({ ...encode(match), status: getMatchStatus(match) })),
   };
 }

@@ -6,6 +6,12 @@ import type { Match, Stamp, SyncedRecord } from "@/types/records";
 type FieldComparator<T> = (local: T, remote: T, field: string) => number;
 
 const METADATA_FIELDS: string[] = ["id", "stamps", "syncState"] satisfies (keyof SyncedRecord)[];
+const IMMUTABLE_MATCH_FIELDS: string[] = [
+  "teamA",
+  "teamB",
+  "fixture",
+  "originalId",
+] satisfies (keyof Match)[];
 
 const compareStamps: FieldComparator<SyncedRecord> = (local, remote, field) => {
   const localStamp = local.stamps[field] ?? "";
@@ -39,8 +45,9 @@ export function mergeRecord<T extends SyncedRecord>(
   };
 }
 
-/** A device that still sees a match as a card must not take it off court by rebuilding that card. */
 const compareMatchField: FieldComparator<Match> = (local, remote, field) => {
+  if (IMMUTABLE_MATCH_FIELDS.includes(field)) return 0;
+  // A device that still sees the match as a card must not take it off court by rebuilding the card.
   const isPlacementField = field === "placement" || field === "startCount";
   if (isPlacementField && local.startCount !== remote.startCount) {
     return local.startCount - remote.startCount;

@@ -1,41 +1,35 @@
-import { isRotationCard } from "@/engine/records/match";
-import { UP_FIRST_POSITION } from "@/engine/session/rotationCards";
+import difference from "lodash/difference";
+import dropRight from "lodash/dropRight";
+import partition from "lodash/partition";
+
 import { settleSession } from "@/engine/session/settleSession";
+import type { Match } from "@/types/records";
 import type { EngineContext, SessionState } from "@/types/session";
 
-import { getUnsentRecords, markRecordsDirty } from "./unsentRecords";
+import { filterUnsent, getUnsentRecords, markRecordsDirty } from "./unsentRecords";
+
+/** Keeps the upload of a long offline night within a request's timeout on a weak connection. */
+export const HISTORY_BATCH_SIZE = 100;
 
 /**
- * Settles the session, so that the cloud only ever holds a legal state. New records become dirty
- * before they are sent: the reply may be lost, and a card that was sent needs a tombstone.
+ * The cloud's state stays legal without a past match that it has never held. Bracket matches cannot
+ * wait, because their results decide who is free for open play.
+ */
+function getDeferredMatches(pastMatches: Match[]): Match[] {
+  const [newMatches, dirtyMatches] = partition(
+    filterUnsent(pastMatches).filter((match) => match.fixture === null),
+    (match) => match.syncState === "new",
+  );
+  return dropRight(newMatches, Math.max(0, HISTORY_BATCH_SIZE - dirtyMatches.length));
+}
+
+/**
+ * Settles the session, so that the cloud only ever holds a legal state, and marks the records to
+ * send as dirty. That happens first because the reply may be lost, and a sent card needs a tombstone.
  */
 export function preparePush(state: SessionState, context: EngineContext): SessionState {
   const settledState = settleSession(state, context);
-  return markRecordsDirty(settledState, getUnsentRecords(settledState));
-}
-
-/** True if settling dropped or moved a match that players were told about. "Up next" is a forecast. */
-export function hasRepairedMatch(before: SessionState, after: SessionState): boolean {
-  if (after.session.endedAt !== null) return false;
-  return Object.values(before.liveMatches).some((match) => {
-    const { state, courtId, queuePos } = match.placement;
-    const settledMatch = after.liveMatches[match.id];
-    if (settledMatch) return state === "onCourt" && settledMatch.placement.courtId !== courtId;
-    return !isRotationCard(match) || queuePos === UP_FIRST_POSITION;
-  });
-}
-
-/** True if nothing but live scores differs. It reads no history. */
-export function isScoreOnlyChange(before: SessionState, after: SessionState): boolean {
-  const matches = Object.values(after.liveMatches);
-  return (
-    before.session === after.session &&
-    before.sessionPlayers === after.sessionPlayers &&
-    before.courts === after.courts &&
-    before.partnerLocks === after.partnerLocks &&
-    before.pastMatches === after.pastMatches &&
-    before.discardedMatches === after.discardedMatches &&
-    before.cloud.sharedUntil === after.cloud.sharedUntil &&
-    matches.every((match) => match.placement === before.liveMatches[match.id]?.placement)
-  );
+  const records = getUnsentRecords(settledState);
+  const matches = difference(records.matches, getDeferredMatches(settledState.pastMatches));
+  return markRecordsDirty(settledState, { ...records, matches });
 }

@@ -122,7 +122,7 @@ export function startCloudListeners(
       if (sessionListeners.has(sessionId) || scheduler.isStale(sessionId)) continue;
       sessionListeners.set(sessionId, watchSession(sessionId));
     }
-    // Until then a restart must list the same sessions again, to finish pulling them.
+    // While a listed session is stale, a restart must list it again in order to pull it.
     if (!scheduler.hasStaleSessions()) local.moveAccountCursor("sessions", listingCursor);
   }
 

@@ -5,7 +5,7 @@ import type { NetworkState } from "@/types/network";
 import { hasResumed } from "@/utils/networkState";
 
 import { type CloudListeners, startCloudListeners } from "./cloudListeners";
-import { createChangeTracker } from "./localChanges";
+import { createChangeTracker } from "./changeTracker";
 import { createLocalStore } from "./localStore";
 import type { SyncContext } from "./syncContext.types";
 import { createSyncScheduler } from "./syncScheduler";

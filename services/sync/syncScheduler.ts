@@ -1,3 +1,4 @@
+import { isShared } from "@/engine/link/isShared";
 import type { SessionId } from "@/types/records";
 
 import { pushPlayers } from "./pushPlayers";
@@ -19,7 +20,7 @@ export function createSyncScheduler(context: SyncContext, queue: TaskQueue, hasF
     (cloudRevisions.get(sessionId) ?? 0) > local.getCloudState(sessionId).cursor;
 
   const canSync = (sessionId: SessionId) =>
-    hasFullSync || (local.getCloudState(sessionId).sharedUntil ?? 0) > context.now();
+    hasFullSync || isShared(local.getCloudState(sessionId), context.now());
 
   async function runSessionTask(sessionId: SessionId): Promise<void> {
     // A link can lapse while its task waits for a retry.

@@ -1,14 +1,14 @@
+import { randomLcg } from "d3-random";
 import range from "lodash/range";
 import { createAccount, setAccountPlan } from "@/dev/scripts/accounts";
 import { createEmulatorDevice } from "@/dev/sync/emulatorDevice";
 import { RuleError } from "@/engine/RuleError";
 import { MODES } from "@/engine/session/settings";
 import { updateCloudState } from "@/engine/sync/mergeSession";
-import { createPlayers, editPlayer } from "@/slices/playerThunks";
+import { createPlayers, editPlayers } from "@/slices/playerThunks";
 import { updateSession } from "@/slices/sessionThunks";
 import { selectSyncStatus } from "@/slices/syncSlice";
 import { selectPlayers } from "@/slices/workspaceSelectors";
-import { createSeededRandom } from "../support/seededRandom";
 import { parseProfile } from "../support/session";
 import { createRandomCommand } from "../support/sessionCommands";
 import { createTestDevice } from "../support/store";
@@ -38,7 +38,7 @@ test.each(MODES)(
   async (mode) => {
     const account = await createAccount("pro");
     const phone = await connectDevice(account);
-    const random = createSeededRandom(MODES.indexOf(mode));
+    const random = randomLcg(MODES.indexOf(mode));
     const sessionId = phone.startSession({ players: 13, courts: 2, matchMinutes: 10, mode });
 
     for (const step of range(1, 61)) {
@@ -84,8 +84,8 @@ test("simultaneous edits of one saved player merge per field", async () => {
   const [playerId] = phone.dispatch(createPlayers([profile]));
   await tablet.waitUntil((state) => playerId in selectPlayers(state));
 
-  phone.dispatch(editPlayer(playerId, { ...profile, skill: 5 }));
-  tablet.dispatch(editPlayer(playerId, { ...profile, gender: "F" }));
+  phone.dispatch(editPlayers([{ playerId, profile: { ...profile, skill: 5 } }]));
+  tablet.dispatch(editPlayers([{ playerId, profile: { ...profile, gender: "F" } }]));
   await Promise.all([phone.waitUntilSynced(), tablet.waitUntilSynced()]);
 
   expect(await readDocument(`players/${playerId}`)).toMatchObject({

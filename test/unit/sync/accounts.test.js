@@ -1,5 +1,6 @@
 import times from "lodash/times";
 import { updateCloudState } from "@/engine/sync/mergeSession";
+import { HISTORY_BATCH_SIZE } from "@/engine/sync/preparePush";
 import { signedIn, signedOut } from "@/slices/accountSlice";
 import { deleteWorkspace, readSession, runWithOpenSession } from "@/slices/archiveThunks";
 import { updateSession } from "@/slices/sessionThunks";
@@ -19,9 +20,9 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-function playPastSession(device) {
+function playPastSession(device, matchCount = 1) {
   const sessionId = device.startSession();
-  device.finishMatch(sessionId);
+  times(matchCount, () => device.finishMatch(sessionId));
   device.runCommand(sessionId, "endSession");
   return sessionId;
 }
@@ -43,6 +44,18 @@ describe("history on the paid plan", () => {
 
     expect(getMatchCounts(tablet)).toEqual([1, 1, 1, 1, 1]);
     expect(selectSavedPlayers(tablet.getState())).toHaveLength(30);
+  });
+
+  test("an archived session that needs several pushes is sent whole", async () => {
+    const phone = await network.addDevice({ isSignedIn: false });
+    const tablet = await network.addDevice();
+    playPastSession(phone, HISTORY_BATCH_SIZE + 1);
+    await network.deliverAll();
+
+    phone.signIn();
+    await network.deliverAll();
+
+    expect(getMatchCounts(tablet)).toEqual([HISTORY_BATCH_SIZE + 1]);
   });
 
   test("a download that is cut short resumes after a restart", async () => {

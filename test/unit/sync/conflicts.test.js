@@ -3,7 +3,7 @@ import { getQueueStanding } from "@/engine/rotation/priority";
 import { findViolations } from "@/engine/session/findViolations";
 import { getLockedPartners } from "@/engine/session/partnerLocks";
 import { getAvailableIds, getMatchesOnCourt, getUpFirstMatch } from "@/engine/session/queue";
-import { deletePlayer, editPlayer } from "@/slices/playerThunks";
+import { deletePlayer, editPlayers } from "@/slices/playerThunks";
 import { sessionOpened } from "@/slices/storageSlice";
 import { selectPlayers } from "@/slices/workspaceSelectors";
 import { createSyncNetwork } from "../../support/syncNetwork";
@@ -271,7 +271,7 @@ describe("deletes", () => {
     const { ana, ben, syncBoth } = await createOfflinePair();
     const [player] = Object.values(selectPlayers(ana.getState()));
     ana.dispatch(deletePlayer(player.id));
-    ben.dispatch(editPlayer(player.id, { ...player, skill: 5 }));
+    ben.dispatch(editPlayers([{ playerId: player.id, profile: { ...player, skill: 5 } }]));
 
     await syncBoth();
 

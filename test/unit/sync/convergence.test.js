@@ -1,3 +1,4 @@
+import { randomLcg } from "d3-random";
 import range from "lodash/range";
 import { getChainId } from "@/engine/records/match";
 import { RuleError } from "@/engine/RuleError";
@@ -5,10 +6,9 @@ import { findViolations } from "@/engine/session/findViolations";
 import { MODES } from "@/engine/session/settings";
 import { decodeSessionChanges, decodeSessionListings } from "@/engine/sync/decodeDocuments";
 import { createEmptySessionState, mergeSession } from "@/engine/sync/mergeSession";
-import { addPlayerToSession, deletePlayer, editPlayer } from "@/slices/playerThunks";
+import { addPlayerToSession, deletePlayer, editPlayers } from "@/slices/playerThunks";
 import { sessionOpened } from "@/slices/storageSlice";
 import { selectPlayers } from "@/slices/workspaceSelectors";
-import { createSeededRandom } from "../../support/seededRandom";
 import { parseProfile } from "../../support/session";
 import { createRandomCommand } from "../../support/sessionCommands";
 import { createSyncNetwork } from "../../support/syncNetwork";
@@ -18,18 +18,19 @@ const BATCH_SIZE = 100;
 const STEP_COUNT = 32;
 
 function createRandomSource(seed) {
-  const random = createSeededRandom(seed);
+  const random = randomLcg(seed / RUN_COUNT);
   return { random, pickItem: (items) => items[Math.floor(random() * items.length)] };
 }
 
 /** One organizer action. Returns the command, unless it was a roster edit or was refused. */
 function runRandomAction(device, sessionId, { random, pickItem }) {
   const player = pickItem(Object.values(selectPlayers(device.getState())));
+  const saveProfile = (profile) => device.dispatch(editPlayers([{ playerId: player.id, profile }]));
   const roll = random();
   try {
     if (roll < 0.04) device.dispatch(addPlayerToSession(sessionId, parseProfile("Late 4 F")));
-    else if (roll < 0.07) device.dispatch(editPlayer(player.id, { ...player, gender: "M" }));
-    else if (roll < 0.1) device.dispatch(editPlayer(player.id, parseProfile("Renamed 2 F")));
+    else if (roll < 0.07) saveProfile({ ...player, gender: "M" });
+    else if (roll < 0.1) saveProfile(parseProfile("Renamed 2 F"));
     else if (roll < 0.11) device.dispatch(deletePlayer(player.id));
     else if (roll < 0.115) device.runCommand(sessionId, "setShareCode", { shareCode: "K7M2P01X" });
     else if (roll < 0.12) device.runCommand(sessionId, "endSession");
@@ -60,7 +61,8 @@ async function playRandomNight(seed) {
   const { random, pickItem } = source;
   const network = createSyncNetwork();
   const commits = watchCommits(network.cloud);
-  for (const _ of range(pickItem([2, 3]))) {
+  const deviceCount = pickItem([2, 3]);
+  while (network.devices.length < deviceCount) {
     await network.addDevice({ clockOffsetMs: pickItem([0, 4_000, -600_000, 86_400_000]) });
   }
   const sessionId = network.devices[0].startSession({
@@ -73,7 +75,7 @@ async function playRandomNight(seed) {
   for (const device of network.devices) device.dispatch(sessionOpened(sessionId));
 
   const commands = [];
-  for (const _ of range(STEP_COUNT)) {
+  for (let step = 0; step < STEP_COUNT; step += 1) {
     const device = pickItem(network.devices);
     const roll = random();
     if (roll < 0.4) commands.push(runRandomAction(device, sessionId, source));

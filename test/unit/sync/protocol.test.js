@@ -1,6 +1,7 @@
 import { getFinishedMatches } from "@/engine/records/history";
 import { getMatchesOnCourt } from "@/engine/session/queue";
-import { SCORE_PUSH_DELAY_MS } from "@/services/sync/localChanges";
+import { HISTORY_BATCH_SIZE } from "@/engine/sync/preparePush";
+import { SCORE_PUSH_DELAY_MS } from "@/services/sync/changeTracker";
 import { selectHasUnsentChanges } from "@/slices/syncSelectors";
 import { createSyncNetwork } from "../../support/syncNetwork";
 
@@ -109,6 +110,20 @@ describe("pushing", () => {
     expect(attemptCounts).toEqual([2, 2, 3, 3, 3, 3, 4]);
   });
 
+  test("a long offline night is pushed in batches, however many attempts have failed", async () => {
+    ana.setOnline(false);
+    for (let count = 0; count < HISTORY_BATCH_SIZE + 20; count += 1) ana.finishMatch(sessionId);
+    for (const delayMs of [0, 1000, 2000]) await network.advanceTime(delayMs);
+    const batchSizes = [];
+    cloud.onCommit = ({ matches }) =>
+      batchSizes.push(matches.filter(({ result }) => result).length);
+
+    await network.reconnect(ana);
+
+    expect(batchSizes).toEqual([HISTORY_BATCH_SIZE, 20]);
+    expect(countResults(ben)).toBe(HISTORY_BATCH_SIZE + 20);
+  });
+
   test("a wrong offline report does not block a push", async () => {
     ana.sync.setNetworkState({ isConnected: false, isForeground: true });
 
@@ -197,6 +212,7 @@ describe("a malformed cloud record", () => {
     ["a missing placement", "placement", undefined],
     ["a tied result", "result", TIED_RESULT],
     ["a team of one on court", "teamB", ["someone"]],
+    ["other teams under the same id", "teamB", ["someone", "else"]],
     ["unreadable stamps", "stamps", { placement: 7 }],
   ])("with %s leaves the local session as it was", async (_description, field, value) => {
     const expected = ben.getSession(sessionId);
