@@ -14,6 +14,8 @@ export interface NightStep {
   after: SessionState;
   command: SessionCommand;
   context: EngineContext;
+  /** Seconds from the start of the night. */
+  time: number;
   startedGames: Game[];
 }
 
@@ -45,7 +47,7 @@ export function playNight(night: Night, onStep?: (step: NightStep) => void): Gam
       return { start: time, end, teamA, teamB, called: index === 0 ? calledIds : [] };
     });
     games.push(...startedGames);
-    onStep?.({ before, after: driver.state, command, context: driver.context, startedGames });
+    onStep?.({ before, after: driver.state, command, context: driver.context, time, startedGames });
   }
 
   function setAttendance(players: Night["players"], status: AttendanceStatus): void {

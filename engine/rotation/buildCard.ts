@@ -1,17 +1,14 @@
-import partition from "lodash/partition";
-
 import { PLAYERS_PER_MATCH } from "@/engine/records/match";
 import type { Lineup, PlayerId } from "@/types/records";
-
-import { getIds, groupIntoUnits, isFour, type Candidate } from "./candidates";
-import { choosePlayers, type Choice, type ChoiceRequest } from "./choosePlayers";
+import { getIds, groupIntoUnits, isFour, PLAYERS_PER_TEAM, type Candidate } from "./candidates";
+import { choosePlayers, type Choice } from "./choosePlayers";
 import { countSharedMatches } from "./encounters";
+import { findCompletableGroup, nameWaitingPlayers } from "./openSeats";
 import type { Pool } from "./pool";
+import type { ChoiceRequest } from "./shortlist";
 import { splitTeams } from "./splitTeams";
 
-export type CardRequest = Omit<ChoiceRequest, "seatCount">;
-
-const TEAM_SIZE = 2;
+type CardRequest = Omit<ChoiceRequest, "seatCount">;
 
 function createLineup({ players, skipped, reason }: Choice, { rules, round }: Pool): Lineup {
   const { teamA, teamB } = isFour(players)
@@ -25,25 +22,8 @@ function createLineup({ players, skipped, reason }: Choice, { rules, round }: Po
   };
 }
 
-/** With one to three waiting, names those whom the next court to finish can join in a proper four. */
-function nameWaitingPlayers(pool: Pool, promisedIds: PlayerId[]): Choice | null {
-  const { getMisfit } = pool.rules;
-  const [promisedUnits, otherUnits] = partition(groupIntoUnits(pool.players), (unit) =>
-    unit.some(({ id }) => promisedIds.includes(id)),
-  );
-  let named: Candidate[] = promisedUnits.flat();
-  let reason: Choice["reason"] = "queueOrder";
-  for (const unit of otherUnits) {
-    const extended = [...named, ...unit];
-    if (named.length === 0 || getMisfit(extended) <= getMisfit(named)) named = extended;
-    else reason = "mode";
-  }
-  if (pool.hasPairsOnlyCourt && named.length % TEAM_SIZE !== 0) {
-    const lastSingle = named.filter((player) => !player.partnerId).pop();
-    named = named.filter((player) => player !== lastSingle);
-    reason = "partnerLock";
-  }
-  const players = pool.players.filter((player) => named.includes(player));
+/** A card with open seats passes nobody over until those seats are filled. */
+function createOpenChoice(players: Candidate[], reason: Choice["reason"]): Choice | null {
   return players.length > 0 ? { players, skipped: [], reason } : null;
 }
 
@@ -52,24 +32,30 @@ function nameWaitingPlayers(pool: Pool, promisedIds: PlayerId[]): Choice | null 
  * of them a whole game's wait, so there they play together once more first.
  */
 function shouldSplitWaitingFour(pool: Pool, promisedIds: PlayerId[]): boolean {
-  if (!pool.rules.canReorder || promisedIds.length > TEAM_SIZE) return false;
+  if (!pool.rules.canReorder || promisedIds.length > PLAYERS_PER_TEAM) return false;
   const waiting = groupIntoUnits(pool.players).flat();
-  const allowedMatchCount = pool.courtCount === 1 ? 2 : 1;
-  return isFour(waiting) && countSharedMatches(waiting) >= allowedMatchCount;
+  if (!isFour(waiting) || pool.getFinishers().length === 0) return false;
+  return countSharedMatches(waiting) >= (pool.courtCount === 1 ? 2 : 1);
 }
 
-function chooseForCard(pool: Pool, request: CardRequest): Choice | null {
-  const { isStarting, promisedIds } = request;
-  if (!isStarting && shouldSplitWaitingFour(pool, promisedIds)) {
-    const choice = choosePlayers(pool, { ...request, seatCount: TEAM_SIZE });
-    return choice && { ...choice, reason: "variety" };
+function chooseForQueue(pool: Pool, request: CardRequest): Choice | null {
+  const { promisedIds } = request;
+  if (shouldSplitWaitingFour(pool, promisedIds)) {
+    const half = choosePlayers(pool, { ...request, seatCount: PLAYERS_PER_TEAM });
+    return half && createOpenChoice(half.players, "variety");
   }
   const choice = choosePlayers(pool, { ...request, seatCount: PLAYERS_PER_MATCH });
-  return choice ?? (isStarting ? null : nameWaitingPlayers(pool, promisedIds));
+  if (!choice) return createOpenChoice(nameWaitingPlayers(pool, promisedIds), "queueOrder");
+  if (pool.rules.needsOneCategory && pool.rules.getMisfit(choice.players) > 0) {
+    return createOpenChoice(findCompletableGroup(pool, promisedIds), "mode") ?? choice;
+  }
+  return choice;
 }
 
 /** Builds the next lineup from `pool`. Unless it `isStarting`, it may have open seats. */
 export function buildCard(pool: Pool, request: CardRequest): Lineup | null {
-  const choice = chooseForCard(pool, request);
+  const choice = request.isStarting
+    ? choosePlayers(pool, { ...request, seatCount: PLAYERS_PER_MATCH })
+    : chooseForQueue(pool, request);
   return choice && createLineup(choice, pool);
 }

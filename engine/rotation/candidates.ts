@@ -1,26 +1,33 @@
+import min from "lodash/min";
+import takeRightWhile from "lodash/takeRightWhile";
 import { getPlayerMatches } from "@/engine/records/history";
-import { PLAYERS_PER_MATCH } from "@/engine/records/match";
+import { getEndStamp, PLAYERS_PER_MATCH } from "@/engine/records/match";
 import { DEFAULT_PROFILE } from "@/engine/roster/profile";
 import { getActivePartners } from "@/engine/session/partnerLocks";
 import { getMatchesOnCourt } from "@/engine/session/queue";
 import type { Gender, Lineup, PlayerId } from "@/types/records";
 import type { EngineContext, SessionState } from "@/types/session";
-
 import { getLevel } from "./level";
 import { sortByPriority, type Priority } from "./priority";
 
-/** A player as the rotation sees them. */
-export interface Candidate {
-  id: PlayerId;
-  priority: Priority;
+/** What a mode's rule looks at. */
+export interface Traits {
   level: number;
   gender: Gender;
+}
+
+/** A player as the rotation sees them. */
+export interface Candidate extends Traits {
+  id: PlayerId;
+  priority: Priority;
   /** The player's own turns, oldest first. */
   matches: readonly Lineup[];
   /** Whom the player must be teamed with: a locked partner, or their partner for the round. */
   partnerId: PlayerId | null;
   /** Cards that have passed the player over since they joined the queue. */
   skipCount: number;
+  /** Checked in, or came back from a break, after play began. */
+  isLatecomer: boolean;
 }
 
 export type Pair = [Candidate, Candidate];
@@ -28,6 +35,8 @@ export type Four = [Candidate, Candidate, Candidate, Candidate];
 
 /** One player, or two partners who are chosen together. */
 export type Unit = [Candidate] | Pair;
+
+export const PLAYERS_PER_TEAM = 2;
 
 export function isFour(players: Candidate[]): players is Four {
   return players.length === PLAYERS_PER_MATCH;
@@ -37,12 +46,21 @@ export function getIds(players: readonly { id: PlayerId }[]): PlayerId[] {
   return players.map((player) => player.id);
 }
 
+export function getTraits(playerId: PlayerId, { players, plan }: EngineContext): Traits {
+  const profile = players[playerId] ?? DEFAULT_PROFILE;
+  return { level: getLevel(profile, plan), gender: profile.gender };
+}
+
 function countSkips(state: SessionState, queue: Priority[]): Map<PlayerId, number> {
   const queueStamps = new Map(queue.map(({ id, queueStamp }) => [id, queueStamp]));
-  const longestWait = queue[0]?.gamesWaited ?? 0;
-  const recentMatches = state.pastMatches.slice(state.pastMatches.length - longestWait);
+  const oldestStamp = min([...queueStamps.values()]);
   const skipCounts = new Map<PlayerId, number>();
-  for (const match of [...recentMatches, ...getMatchesOnCourt(state)]) {
+  if (oldestStamp === undefined) return skipCounts;
+  const endedMatches = takeRightWhile(
+    state.pastMatches,
+    (match) => getEndStamp(match) > oldestStamp,
+  );
+  for (const match of [...endedMatches, ...getMatchesOnCourt(state)]) {
     for (const id of match.selection.skippedIds) {
       const queueStamp = queueStamps.get(id);
       // A match that started before `queueStamp` passed the player over in an earlier wait.
@@ -63,17 +81,19 @@ export function buildCandidates(
   const queue = sortByPriority(state, playerIds);
   const partners = getActivePartners(state);
   const skipCounts = countSkips(state, queue);
+  const playStartStamp = state.session.stamps.playStartedAt ?? "";
   return queue.map((priority) => {
-    const { id } = priority;
-    const profile = context.players[id] ?? DEFAULT_PROFILE;
+    const { id, joinStamp } = priority;
+    const { level, gender } = getTraits(id, context);
     return {
       id,
       priority,
-      level: getLevel(profile, context.plan),
-      gender: profile.gender,
+      level,
+      gender,
       matches: getPlayerMatches(state.pastMatches, id),
       partnerId: partners.get(id) ?? null,
       skipCount: skipCounts.get(id) ?? 0,
+      isLatecomer: joinStamp > playStartStamp,
     };
   });
 }

@@ -10,8 +10,8 @@ type GetName = (playerId: PlayerId) => string;
 const MAX_LISTED_NAME_COUNT = 3;
 
 const FALLBACK_NOTES: Record<NonNullable<Selection["fallback"]>, string> = {
-  notMixed: "Not mixed: two men and two women aren't due to play.",
-  mergedTiers: "Levels merged: four of one level aren't due to play.",
+  notMixed: "Not mixed: it takes two men and two women.",
+  mergedTiers: "Levels merged: too few of one level are next in line.",
 };
 
 export function getFallbackNote({ fallback }: Selection): string | null {
@@ -44,7 +44,8 @@ function explainOpenSeats(match: BoardMatch, getName: GetName): string {
   if (reason === "variety") {
     return `${subject} next, with two from the next court to finish, because the four waiting have already played together.`;
   }
-  return `${subject} next in line, and the rest come from the next court to finish.`;
+  const purpose = reason === "mode" ? ", to keep to one level" : "";
+  return `${subject} next in line, and the rest come from the next court to finish${purpose}.`;
 }
 
 /** One sentence on why a card or match has these players. */
@@ -54,11 +55,11 @@ export function explainCard(match: BoardMatch, mode: Mode, getName: GetName): st
   if (fixture) return `These teams meet in round ${fixture.round} of the bracket.`;
   if (selection.reason === "manual") return "The organizer chose these players.";
   if (hasOpenSeats(match)) return explainOpenSeats(match, getName);
-  if (selection.round) return `These two pairs are partners for round ${selection.round}.`;
-  if (selection.skippedIds.length === 0) {
+  if (selection.round) return `These two teams are next in round ${selection.round}.`;
+  if (selection.reason === "queueOrder") {
     return "These four are first in line: longest wait, then fewest games.";
   }
-  const skippedNames = listNames(selection.skippedIds, getName);
+  const skippedNames = listNames(selection.skippedIds, getName) || "players who had just come off";
   return `These four go ahead of ${skippedNames} this time, ${describePurpose(selection, mode)}.`;
 }
 

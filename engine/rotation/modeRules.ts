@@ -1,62 +1,75 @@
 import type { Mode, Selection } from "@/types/records";
-
-import type { Candidate } from "./candidates";
+import type { Traits } from "./candidates";
 import { getTier, TIERS } from "./tiers";
 
 /** What distinguishes one mode from another. The search in `choosePlayers` is the same for all. */
 export interface ModeRules {
   /** Whether variety and balance may change who plays. */
   canReorder: boolean;
-  /** Players of one category can stand in for each other without breaking the mode's rule. */
-  getCategory: (player: Candidate) => string;
-  /** How many players of each category, from the front of the queue, are considered for a card. */
-  shortlistSize: number;
   /** How far one to four `players` are from a proper match; 0 if they can be part of one. */
-  getMisfit: (players: Candidate[]) => number;
-  isProperTeam: (first: Candidate, second: Candidate) => boolean;
+  getMisfit: (players: Traits[]) => number;
+  isProperTeam: (first: Traits, second: Traits) => boolean;
   /** The note on a card whose misfit is above 0. */
   fallback: Selection["fallback"];
+  /** A player whom this many cards have passed over plays next, even if that breaks the mode. */
+  skipLimit: number;
+  /** Multiplies the cost of extra turns. A rule on who plays whom skews them, so it is higher. */
+  turnWeight: number;
+  /** Players of one category can replace each other without changing the misfit. */
+  getCategory: (player: Traits) => string;
+  /** A proper match takes four of one category, so a small category depends on who is on court. */
+  needsOneCategory: boolean;
+  /** How many of each category, from the front of the queue, are considered for a card. */
+  shortlistSize: number;
 }
 
 const SEATS_PER_GENDER = 2;
 
-function getGenderMisfit(players: Candidate[]): number {
+function getGenderMisfit(players: Traits[]): number {
   const counts = { M: 0, F: 0, U: 0 };
   for (const { gender } of players) counts[gender] += 1;
   return Number(counts.U > 0 || counts.M > SEATS_PER_GENDER || counts.F > SEATS_PER_GENDER);
 }
 
 /** 1 when two adjacent tiers are merged, and 2 when all three are. */
-function getTierSpan(players: Candidate[]): number {
-  const levels = players.map((player) => player.level);
-  return TIERS.indexOf(getTier(Math.max(...levels))) - TIERS.indexOf(getTier(Math.min(...levels)));
+function getTierSpan(players: Traits[]): number {
+  const tierIndexes = players.map((player) => TIERS.indexOf(getTier(player.level)));
+  return Math.max(...tierIndexes) - Math.min(...tierIndexes);
 }
 
 const SMART_RULES: ModeRules = {
   canReorder: true,
-  getCategory: () => "all",
-  shortlistSize: 12,
   getMisfit: () => 0,
   isProperTeam: () => true,
   fallback: null,
+  skipLimit: 1,
+  turnWeight: 1,
+  getCategory: () => "all",
+  needsOneCategory: false,
+  // The players of four courts. With 20, simulated nights were no better.
+  shortlistSize: 16,
 };
 
 export const MODE_RULES: Record<Mode, ModeRules> = {
   smart: SMART_RULES,
   mixed: {
     ...SMART_RULES,
-    getCategory: (player) => player.gender,
-    shortlistSize: 6,
     getMisfit: getGenderMisfit,
     isProperTeam: (first, second) => first.gender !== second.gender,
     fallback: "notMixed",
+    turnWeight: 3,
+    getCategory: (player) => player.gender,
+    shortlistSize: 6,
   },
   skill: {
     ...SMART_RULES,
-    getCategory: (player) => getTier(player.level),
-    shortlistSize: 6,
     getMisfit: getTierSpan,
     fallback: "mergedTiers",
+    skipLimit: 2,
+    turnWeight: 3,
+    getCategory: (player) => getTier(player.level),
+    needsOneCategory: true,
+    shortlistSize: 6,
   },
   fcfo: { ...SMART_RULES, canReorder: false },
   // The round fixes the partners beforehand, which leaves only the opponents to choose.

@@ -1,36 +1,82 @@
 import { getPlayerIds, hasOpenSeats } from "@/engine/records/match";
 import type { Lineup, PlayerId } from "@/types/records";
 import type { EngineContext, SessionState } from "@/types/session";
-
 import { buildCard } from "./buildCard";
-import { advancePool, createPool, removePlayers, type Pool } from "./pool";
-import { buildRoster } from "./roundRobin/roster";
+import { advancePool, createFinisherGetter, createPool, removePlayers, type Pool } from "./pool";
+import { buildRoster, type Roster } from "./roundRobin/roster";
 import { getRoundPool } from "./roundRobin/roundPool";
 
-export interface RotationRequest {
+interface Cards {
+  upFirst: Lineup | null;
+  upNext: Lineup | null;
+}
+
+/** The cards are the stored ones that are still valid. */
+interface RotationRequest extends Cards {
   /** Checked in, off court and not reserved. Includes the players on the two cards. */
   availableIds: PlayerId[];
   openCourtCount: number;
-  /** The stored cards that are still valid. */
-  upFirst: Lineup | null;
-  upNext: Lineup | null;
 }
 
-export interface RotationPlan {
+interface RotationPlan extends Cards {
   /** One lineup for each open court that can be filled. */
   starts: Lineup[];
-  upFirst: Lineup | null;
-  upNext: Lineup | null;
 }
 
-const CARD_COUNT = 2;
+/** The progress of one plan, which deals the courts and then the cards, one lineup at a time. */
+interface Deal {
+  pool: Pool;
+  /** Set in round robin individual. */
+  roster: Roster | null;
+  lineups: Lineup[];
+  /** The stored card whose players must be in the next lineup. */
+  promisedCard: Lineup | null;
+  /** An "Up next" that the organizer changed. Its players are kept for the lineup after that. */
+  reservedCard: Lineup | null;
+  forecastIds: PlayerId[];
+}
 
-function getNamedIds(card: Lineup | null | undefined): PlayerId[] {
+function getNamedIds(card: Lineup | null): PlayerId[] {
   return card ? getPlayerIds(card) : [];
 }
 
-function isManual(card: Lineup | null | undefined): boolean {
+function isManual(card: Lineup | null): boolean {
   return card?.selection.reason === "manual";
+}
+
+function completeCard(deal: Deal, isStarting: boolean): Lineup | null {
+  const { roster, lineups, promisedCard, forecastIds } = deal;
+  if (promisedCard && !hasOpenSeats(promisedCard)) return promisedCard;
+  const freePool = removePlayers(deal.pool, getNamedIds(deal.reservedCard));
+  const pool = roster ? getRoundPool(freePool, roster, lineups, promisedCard) : freePool;
+  const promisedIds = getNamedIds(promisedCard);
+  const lineup = buildCard(pool, { promisedIds, forecastIds, isStarting });
+  if (!lineup || !isManual(promisedCard)) return lineup;
+  return { ...lineup, selection: { ...lineup.selection, reason: "manual" } };
+}
+
+/** Returns `deal` with one more lineup, or null if none can be made. */
+function dealLineup(deal: Deal, isStarting: boolean): Deal | null {
+  const { promisedCard, reservedCard } = deal;
+  const lineup = completeCard(deal, isStarting);
+  if (lineup) {
+    return {
+      pool: advancePool(deal.pool, lineup),
+      roster: deal.roster,
+      lineups: [...deal.lineups, lineup],
+      promisedCard: reservedCard,
+      reservedCard: null,
+      forecastIds: [],
+    };
+  }
+  if (!reservedCard) return null;
+  // The reserved players are needed now, so their card moves up or gives way.
+  const unreservedDeal = {
+    ...deal,
+    promisedCard: promisedCard ?? reservedCard,
+    reservedCard: null,
+  };
+  return dealLineup(unreservedDeal, isStarting);
 }
 
 /**
@@ -39,75 +85,35 @@ function isManual(card: Lineup | null | undefined): boolean {
  */
 export function planRotation(
   state: SessionState,
-  request: RotationRequest,
+  { availableIds, openCourtCount, upFirst, upNext }: RotationRequest,
   context: EngineContext,
 ): RotationPlan {
-  const { availableIds, openCourtCount, upFirst, upNext } = request;
-  let pool = createPool(state, availableIds, context);
-  const keptCards = [upFirst, isManual(upNext) ? upNext : null];
-  const roster =
-    state.session.mode === "roundRobinIndividual"
-      ? buildRoster(state, availableIds, context)
-      : null;
-  const lineups: Lineup[] = [];
-  const times = [...pool.starts];
+  const hasRounds = state.session.mode === "roundRobinIndividual";
+  let deal: Deal = {
+    pool: createPool(state, availableIds, context),
+    roster: hasRounds ? buildRoster(state, availableIds, context) : null,
+    lineups: [],
+    promisedCard: upFirst,
+    reservedCard: isManual(upNext) ? upNext : null,
+    forecastIds: [],
+  };
 
-  function completeCard(card: Lineup | null, reservedIds: PlayerId[], isStarting: boolean) {
-    if (card && !hasOpenSeats(card)) return card;
-    const freePool = removePlayers(pool, reservedIds);
-    const cardPool = roster ? getRoundPool(freePool, roster, lineups, card) : freePool;
-    const k = lineups.length - startCount;
-    const G = 14 * 60000;
-    const at = (i: number) => times[i % times.length]! + G * (1 + Math.floor(i / times.length));
-    const skipGames = times.length
-      ? Math.max(
-          0,
-          Math.min(
-            1,
-            (isStarting
-              ? startCount + 1 < openCourtCount
-                ? 0
-                : at(0) - context.now
-              : at(k + 1) - at(k)) / G,
-          ),
-        )
-      : 0;
-    const lineup = buildCard(cardPool, {
-      promisedIds: getNamedIds(card),
-      forecastIds: lineups.length === 1 && startCount > 0 ? getNamedIds(upNext) : [],
-      isStarting,
-      skipGames,
-    });
-    if (lineup && isManual(card)) lineup.selection.reason = "manual";
-    return lineup;
+  while (deal.lineups.length < openCourtCount) {
+    const nextDeal = dealLineup(deal, true);
+    if (!nextDeal) break;
+    const { pool, lineups } = nextDeal;
+    deal = {
+      ...nextDeal,
+      pool: { ...pool, getFinishers: createFinisherGetter(state, lineups, context) },
+      // The first start takes "Up first", so the lineup after it is "Up next" moving up.
+      forecastIds: lineups.length === 1 ? getNamedIds(upNext) : [],
+    };
   }
 
-  function dealLineup(isStarting: boolean): boolean {
-    const card = keptCards.shift() ?? null;
-    const lineup = completeCard(card, getNamedIds(keptCards[0]), isStarting);
-    if (lineup) {
-      lineups.push(lineup);
-      pool = advancePool(pool, lineup);
-      return true;
-    }
-    // Too few players are left without those on the organizer's "Up next".
-    const reservedCard = keptCards.shift();
-    const merged = reservedCard && completeCard(card ?? reservedCard, [], isStarting);
-    if (merged) {
-      lineups.push(merged);
-      pool = advancePool(pool, merged);
-      return true;
-    }
-    keptCards.unshift(card, reservedCard ?? null);
-    return false;
-  }
-
-  let startCount = 0;
-  while (startCount < openCourtCount && dealLineup(true)) startCount += 1;
-  for (let index = 0; index < CARD_COUNT; index++) if (!dealLineup(false)) break;
+  const withUpFirst = dealLineup(deal, false);
   return {
-    starts: lineups.slice(0, startCount),
-    upFirst: lineups[startCount] ?? null,
-    upNext: lineups[startCount + 1] ?? null,
+    starts: deal.lineups,
+    upFirst: withUpFirst?.lineups.at(-1) ?? null,
+    upNext: withUpFirst && (withUpFirst.promisedCard ?? completeCard(withUpFirst, false)),
   };
 }

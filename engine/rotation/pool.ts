@@ -1,12 +1,20 @@
+import min from "lodash/min";
 import { getPlayerIds } from "@/engine/records/match";
+import { isCheckedIn } from "@/engine/session/attendance";
 import { getUsableCourts } from "@/engine/session/courts";
 import { getActivePartners } from "@/engine/session/partnerLocks";
 import { getMatchesOnCourt } from "@/engine/session/queue";
-import type { Lineup, PlayerId } from "@/types/records";
+import type { Lineup, PlayerId, Stamp, Teams } from "@/types/records";
 import type { EngineContext, SessionState } from "@/types/session";
-
-import { buildCandidates, type Candidate } from "./candidates";
+import once from "lodash/once";
+import sortBy from "lodash/sortBy";
+import { buildCandidates, getTraits, type Candidate, type Traits } from "./candidates";
 import { MODE_RULES, type ModeRules } from "./modeRules";
+
+/** A player on court who will rejoin the queue. */
+interface Finisher extends Traits {
+  isLocked: boolean;
+}
 
 /** What a card is built from. */
 export interface Pool {
@@ -14,20 +22,38 @@ export interface Pool {
   players: Candidate[];
   rules: ModeRules;
   courtCount: number;
-  /** The next court to finish may free locked pairs only, who cannot fill an odd seat. */
-  hasPairsOnlyCourt: boolean;
+  /** For each match in play, the earliest first, who will come off. Lazy: few cards need it. */
+  getFinishers: () => Finisher[][];
+  /** The round being dealt, in round robin individual. */
   round: number | null;
-  starts: number[];
 }
 
-function hasPairsOnlyCourt(state: SessionState): boolean {
+function listFinishers(state: SessionState, starts: Teams[], context: EngineContext): Finisher[][] {
   const partners = getActivePartners(state);
-  return getMatchesOnCourt(state).some((match) => {
-    const stayingIds = getPlayerIds(match).filter(
-      (id) => state.sessionPlayers[id]?.attendance.status === "checkedIn",
-    );
-    return stayingIds.length > 0 && stayingIds.every((id) => partners.has(id));
+  const describeMatch = (teams: Teams, startStamp: Stamp | undefined) => ({
+    playerIds: getPlayerIds(teams).filter((id) => isCheckedIn(state, id)),
+    startStamp,
   });
+  const matches = [
+    ...getMatchesOnCourt(state).map((match) => describeMatch(match, match.stamps.placement)),
+    ...starts.map((teams) => describeMatch(teams, context.stamp)),
+  ];
+  return sortBy(
+    matches,
+    (match) => match.startStamp,
+    (match) => min(match.playerIds),
+  ).map(({ playerIds }) =>
+    playerIds.map((id) => ({ ...getTraits(id, context), isLocked: partners.has(id) })),
+  );
+}
+
+/** `starts` are lineups that have been given a court but are not in `state` yet. */
+export function createFinisherGetter(
+  state: SessionState,
+  starts: Teams[],
+  context: EngineContext,
+): Pool["getFinishers"] {
+  return once(() => listFinishers(state, starts, context));
 }
 
 export function createPool(
@@ -35,15 +61,13 @@ export function createPool(
   availableIds: PlayerId[],
   context: EngineContext,
 ): Pool {
+  const courts = getUsableCourts(state.courts, context.plan);
   return {
     players: buildCandidates(state, availableIds, context),
     rules: MODE_RULES[state.session.mode],
-    courtCount: Math.max(1, getUsableCourts(state.courts, context.plan).length),
-    hasPairsOnlyCourt: hasPairsOnlyCourt(state),
+    courtCount: Math.max(1, courts.filter((court) => court.status !== "paused").length),
+    getFinishers: createFinisherGetter(state, [], context),
     round: null,
-    starts: getMatchesOnCourt(state)
-      .map((m) => m.placement.startedAt ?? 0)
-      .sort((a, b) => a - b),
   };
 }
 

@@ -16,7 +16,9 @@ export interface Priority {
   gamesWaited: number;
   /** Turns on court, struck and called-off ones included, plus the check-in credit. */
   turnCount: number;
+  /** When the player joined the queue: the later of `joinStamp` and the end of their last turn. */
   queueStamp: Stamp;
+  joinStamp: Stamp;
   joinIndex: number;
   /** The turn after which the player rejoined the queue; null if they joined by checking in. */
   lastTurn: Match | null;
@@ -58,6 +60,7 @@ export function getPriority(state: PrioritySource, id: PlayerId): Priority {
     gamesWaited: state.pastMatches.length - earlierMatchCount,
     turnCount: matches.length + gamesCredit,
     queueStamp,
+    joinStamp,
     joinIndex,
     lastTurn,
   };

@@ -27,11 +27,20 @@ function countPartnerRepeats(first: Candidate, second: Candidate): number {
   return isFixedTeam(first, second) ? 0 : getEncounter(first, second).partnerCount;
 }
 
+function getGap(a: Candidate, b: Candidate, c: Candidate, d: Candidate): number {
+  return roundLevel(Math.abs(a.level + b.level - c.level - d.level));
+}
+
+/** A cheap lower bound on the `gap` that `splitTeams` returns. */
+export function getSmallestGap([a, b, c, d]: Four): number {
+  return Math.min(getGap(a, b, c, d), getGap(a, c, b, d), getGap(a, d, b, c));
+}
+
 function createSplit(a: Candidate, b: Candidate, c: Candidate, d: Candidate): Split {
   return {
     teamA: [a, b],
     teamB: [c, d],
-    gap: roundLevel(Math.abs(a.level + b.level - c.level - d.level)),
+    gap: getGap(a, b, c, d),
     partnerRepeatCount: countPartnerRepeats(a, b) + countPartnerRepeats(c, d),
   };
 }

@@ -3,7 +3,7 @@ import sortBy from "lodash/sortBy";
 import { PLAYERS_PER_MATCH } from "@/engine/records/match";
 import type { PlayerId, Stamp } from "@/types/records";
 
-import type { Candidate, Unit } from "../candidates";
+import { PLAYERS_PER_TEAM, type Candidate, type Unit } from "../candidates";
 
 export interface ByeCriteria {
   round: number;
@@ -34,16 +34,18 @@ export function removeByes(units: Unit[], criteria: ByeCriteria): Unit[] {
   let byeCount = units.flat().length % PLAYERS_PER_MATCH;
   if (byeCount === 0) return units;
   const byeOrder = sortBy(
-    units,
-    (unit) => !promisedIds.includes(unit[0].id),
+    units.filter((unit) => !promisedIds.includes(unit[0].id)),
     (unit) => hasJoinedAfter(unit[0], roundStartStamp),
     (unit) => countRoundsSinceBye(unit[0], round),
     (unit) => unit[0].matches.length,
     (unit) => !scheduledIds.includes(unit[0].id),
   ).reverse();
+  // An odd number of promised players needs one more single to play.
+  const needsSingle = promisedIds.length % PLAYERS_PER_TEAM !== 0;
+  const neededUnit = needsSingle && byeOrder.findLast((unit) => unit.length === 1);
   const byes = new Set<Unit>();
   for (const unit of byeOrder) {
-    if (unit.length > byeCount) continue;
+    if (unit.length > byeCount || unit === neededUnit) continue;
     byes.add(unit);
     byeCount -= unit.length;
   }

@@ -1,12 +1,12 @@
-import compact from "lodash/compact";
 import difference from "lodash/difference";
 import min from "lodash/min";
 import partition from "lodash/partition";
+import sortBy from "lodash/sortBy";
 
 import { PLAYERS_PER_MATCH } from "@/engine/records/match";
 import type { PlayerId } from "@/types/records";
 
-import { getIds, groupIntoUnits, type Candidate, type Pair } from "../candidates";
+import { getIds, groupIntoUnits, PLAYERS_PER_TEAM, type Candidate, type Pair } from "../candidates";
 import { removeByes } from "./byes";
 import { createPairCost, matchPartners } from "./matchPartners";
 import type { Roster } from "./roster";
@@ -51,18 +51,22 @@ function findOpenRound(players: Candidate[], promisedIds: PlayerId[]) {
   return isOpen ? { round, units } : { round: round + 1, units: groupIntoUnits(players) };
 }
 
-function getSchedule({ players, seatedIds }: Roster, round: number, courtCount: number): Pair[] {
+function getSchedule({ players }: Roster, round: number, courtCount: number): Pair[] {
   const cycleGameCount = (players.length * (players.length - 1)) / PLAYERS_PER_MATCH;
   if (cycleGameCount > MAX_SCHEDULED_GAMES_PER_COURT * courtCount) return [];
-  const seated = compact(seatedIds.map((id) => players.find((player) => player.id === id)));
-  const singles = seated.filter((player) => !player.partnerId);
+  // Check-in order, unlike queue order, is the same in every round.
+  const singles = sortBy(
+    players.filter((player) => !player.partnerId),
+    ({ priority }) => priority.joinStamp,
+    ({ priority }) => priority.joinIndex,
+  );
   return getScheduledPairs(singles, players.length % PLAYERS_PER_MATCH, round);
 }
 
 /** The promised among `singles`, with the next in the queue if their number is odd. */
 function getPromisedGroup(singles: Candidate[], promisedIds: PlayerId[]): Candidate[] {
   const [promised, others] = partition(singles, ({ id }) => promisedIds.includes(id));
-  return [...promised, ...others.slice(0, promised.length % 2)];
+  return [...promised, ...others.slice(0, promised.length % PLAYERS_PER_TEAM)];
 }
 
 /**

@@ -1,19 +1,15 @@
-import sortBy from "lodash/sortBy";
-
 import { getPlayerIds } from "@/engine/records/match";
 import { isCheckedIn } from "@/engine/session/attendance";
 import { getMatchesOnCourt } from "@/engine/session/queue";
 import type { Lineup, Match, PlayerId } from "@/types/records";
 import type { EngineContext, SessionState } from "@/types/session";
 
-import { buildCandidates, getIds, type Candidate } from "../candidates";
+import { buildCandidates, type Candidate } from "../candidates";
 
 /** Everyone in the rounds, waiting or playing. A round does not wait for players in a bracket. */
 export interface Roster {
   /** In queue order. The `matches` of a player on court end with that match. */
   players: Candidate[];
-  /** In check-in order, which does not change from round to round. */
-  seatedIds: PlayerId[];
   /** Enough of the latest matches to include the current round. */
   recentMatches: Match[];
 }
@@ -38,14 +34,8 @@ export function buildRoster(
   const matchesOnCourt = getMatchesOnCourt(state).filter((match) => !match.fixture);
   const playingIds = matchesOnCourt.flatMap(getPlayerIds).filter((id) => isCheckedIn(state, id));
   const players = buildCandidates(state, [...availableIds, ...playingIds], context);
-  const seated = sortBy(
-    players,
-    ({ id }) => state.sessionPlayers[id]?.attendance.joinStamp,
-    ({ priority }) => priority.joinIndex,
-  );
   return {
     players: appendLineups(players, matchesOnCourt),
-    seatedIds: getIds(seated),
     recentMatches: [...state.pastMatches.slice(-players.length), ...matchesOnCourt],
   };
 }

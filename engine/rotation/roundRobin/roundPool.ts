@@ -49,7 +49,7 @@ export function getRoundPool(
   const duePlayers = pool.players.filter(({ id }) => partnerIds.has(id));
   // The last match of a round is certain, so it can name players whose partners are on court.
   if (plan.pairs.length === TEAM_COUNT && duePlayers.length < partnerIds.size) {
-    return { ...pool, round: plan.round, players: duePlayers, hasPairsOnlyCourt: false };
+    return { ...pool, round: plan.round, players: duePlayers, getFinishers: () => [] };
   }
   return {
     ...pool,

@@ -1,0 +1,107 @@
+import findLast from "lodash/findLast";
+import intersection from "lodash/intersection";
+import partition from "lodash/partition";
+import without from "lodash/without";
+import { PLAYERS_PER_MATCH } from "@/engine/records/match";
+import type { PlayerId } from "@/types/records";
+import {
+  groupIntoUnits,
+  PLAYERS_PER_TEAM,
+  type Candidate,
+  type Traits,
+  type Unit,
+} from "./candidates";
+import { MAX_DEEPER_COUNT } from "./choosePlayers";
+import type { Pool } from "./pool";
+
+/** Adds each of `units`, in order, that `isAllowed` accepts and that leaves a seat open. */
+function addUnits(
+  seed: Candidate[],
+  units: Unit[],
+  isAllowed: (extended: Candidate[], current: Candidate[]) => boolean,
+): Candidate[] {
+  return units.reduce((current, unit) => {
+    const extended = current.concat(unit);
+    return extended.length < PLAYERS_PER_MATCH && isAllowed(extended, current) ? extended : current;
+  }, seed);
+}
+
+/** Whether `named` plus some of `others` make a proper four. */
+function canComplete(named: Traits[], others: Traits[], { rules }: Pool): boolean {
+  let group = named;
+  for (const other of others) {
+    if (rules.getMisfit([...group, other]) === 0) group = [...group, other];
+    if (group.length === PLAYERS_PER_MATCH) return true;
+  }
+  return false;
+}
+
+/**
+ * A promise must hold whichever court finishes next. If one would free only locked pairs, an odd
+ * seat could stay empty, so the last single is not named.
+ */
+function leaveFillableSeats(named: Candidate[], pool: Pool): Candidate[] {
+  const players = intersection(pool.players, named);
+  if (players.length % PLAYERS_PER_TEAM === 0) return players;
+  const hasWaitingPair = pool.players.some((player) => player.partnerId && !named.includes(player));
+  const canLackSingle = pool
+    .getFinishers()
+    .some(
+      (group) => group.every(({ isLocked }) => isLocked) && (group.length > 0 || hasWaitingPair),
+    );
+  const lastSingle = findLast(named, (player) => !player.partnerId);
+  return canLackSingle && lastSingle ? without(players, lastSingle) : players;
+}
+
+function isBoundToPlay(unit: Unit, { rules }: Pool, promisedIds: PlayerId[]): boolean {
+  return unit.some(({ id, skipCount }) => promisedIds.includes(id) || skipCount >= rules.skipLimit);
+}
+
+/**
+ * Up to three waiting players who make a proper four with players from one of the courts in play.
+ * Empty if there are none.
+ */
+export function findCompletableGroup(pool: Pool, promisedIds: PlayerId[]): Candidate[] {
+  const units = groupIntoUnits(pool.players);
+  const waiting = units.flat();
+  const front = waiting.slice(0, PLAYERS_PER_MATCH);
+  const minFrontCount = Math.max(1, front.length - MAX_DEEPER_COUNT);
+  const isCompletable = (named: Candidate[]) =>
+    pool.rules.getMisfit(named) === 0 &&
+    pool
+      .getFinishers()
+      .some((finishers) => canComplete(named, [...finishers, ...without(waiting, ...named)], pool));
+
+  const [boundUnits, otherUnits] = partition(units, (unit) =>
+    isBoundToPlay(unit, pool, promisedIds),
+  );
+  const bound = boundUnits.flat();
+  if (bound.length >= PLAYERS_PER_MATCH || (bound.length > 0 && !isCompletable(bound))) return [];
+  // The first unit added decides the tier, so each of those at the front is tried as the first.
+  for (let startIndex = 0; startIndex < front.length; startIndex += 1) {
+    const named = addUnits(bound, otherUnits.slice(startIndex), isCompletable);
+    const fillable = leaveFillableSeats(named, pool);
+    if (intersection(fillable, front).length >= minFrontCount) return fillable;
+  }
+  return [];
+}
+
+/** Whom a card names when fewer than four are waiting. */
+export function nameWaitingPlayers(pool: Pool, promisedIds: PlayerId[]): Candidate[] {
+  const { getMisfit, fallback } = pool.rules;
+  const units = groupIntoUnits(pool.players);
+  if (fallback) {
+    const named = findCompletableGroup(pool, promisedIds);
+    if (named.length > 0) return named;
+    // Naming anyone would force a fallback where the finishers can make a proper four themselves.
+    const hasProperCourt = pool.getFinishers().some((group) => canComplete([], group, pool));
+    if (hasProperCourt && !units.some((unit) => isBoundToPlay(unit, pool, promisedIds))) return [];
+  }
+  const [promisedUnits, otherUnits] = partition(units, ([{ id }]) => promisedIds.includes(id));
+  const named = addUnits(
+    promisedUnits.flat(),
+    otherUnits,
+    (extended, current) => current.length === 0 || getMisfit(extended) <= getMisfit(current),
+  );
+  return leaveFillableSeats(named, pool);
+}
