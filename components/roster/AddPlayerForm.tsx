@@ -1,11 +1,10 @@
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, type TextInput, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
-import { TRANSITION_MS } from "@/constants/motion";
 import { useSessionId } from "@/context/SessionContext";
 import { findNamesake, searchPlayers } from "@/engine/roster/playerSearch";
 import { DEFAULT_PROFILE } from "@/engine/roster/profile";
@@ -20,8 +19,6 @@ import type { AppThunk } from "@/store";
 import { DetailFields, NameField } from "./ProfileFields";
 
 const MAX_SUGGESTION_COUNT = 8;
-/** Focusing a field while its sheet is still sliding in displaces the sheet. */
-const FOCUS_DELAY_MS = 2 * TRANSITION_MS;
 
 interface AddPlayerFormProps {
   /** Focuses the name, and suggests the roster's absent players before anything is typed. */
@@ -36,12 +33,6 @@ export function AddPlayerForm({ isForLatecomer = false, onAdded }: AddPlayerForm
   const form = useProfileForm((typedName) => findNamesake(typedName, known) ?? DEFAULT_PROFILE);
   const nameFieldRef = useRef<TextInput>(null);
   const [lastAddedName, setLastAddedName] = useState<string | null>(null);
-
-  useEffect(() => {
-    if (!isForLatecomer) return;
-    const timer = setTimeout(() => nameFieldRef.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isForLatecomer]);
 
   const query = form.draft.name.trim();
   const namesake = findNamesake(query, known);
@@ -74,6 +65,7 @@ export function AddPlayerForm({ isForLatecomer = false, onAdded }: AddPlayerForm
           ref={nameFieldRef}
           form={form}
           onSubmit={submitDraft}
+          autoFocus={isForLatecomer}
           onBlur={() => setLastAddedName(null)}
           placeholder="Type a name"
           enterKeyHint={isForLatecomer ? "done" : "next"}

@@ -1,6 +1,6 @@
 import xor from "lodash/xor";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
@@ -11,16 +11,13 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
-import { getDisplayNames } from "@/engine/roster/displayNames";
 import type { RosterRow } from "@/engine/roster/rosterRows";
-import { getCurrentLocks } from "@/engine/session/partnerLocks";
 import { useCommand } from "@/hooks/useCommand";
 import { usePaidAction } from "@/hooks/usePaidAction";
-import { useSessionSelector } from "@/hooks/useStore";
 import { playHaptic } from "@/lib/haptics";
 import type { PlayerId } from "@/types/records";
-import { formatTeamName } from "@/utils/playerNames";
 
+import { LockedPairs } from "./LockedPairs";
 import { PlayerSearchList } from "./PlayerSearchList";
 import { PlayerSummary } from "./PlayerSummary";
 import { PlayerTag } from "./PlayerTag";
@@ -28,43 +25,6 @@ import { PlayerTag } from "./PlayerTag";
 interface PartnerLocksSheetProps {
   rows: RosterRow[];
   onClose: () => void;
-}
-
-function LockedPairs() {
-  const { violet } = useTheme().tones;
-  const runCommand = useCommand();
-  const names = useSessionSelector((state) => getDisplayNames(state.sessionPlayers));
-  const partnerLocks = useSessionSelector((state) => state.partnerLocks);
-  // An unlocked pair keeps its row, or a double tap would also unlock the pair that moved up.
-  const [unlockedIds, setUnlockedIds] = useState<string[]>([]);
-  const currentLocks = getCurrentLocks({ partnerLocks });
-
-  return Object.values(partnerLocks)
-    .filter((lock) => currentLocks.includes(lock) || unlockedIds.includes(lock.id))
-    .map((lock) => {
-      const pairName = formatTeamName(names, [lock.playerAId, lock.playerBId]);
-      const isLocked = currentLocks.includes(lock);
-      return (
-        <View key={lock.id} style={[styles.pair, { backgroundColor: violet.fill }]}>
-          <Icon name={isLocked ? "lock-closed" : "lock-open-outline"} color={violet.text} />
-          <Text variant="bodyStrong" tone="violet" style={styles.pairName}>
-            {pairName}
-          </Text>
-          <Button
-            label={isLocked ? "Unlock" : "Unlocked"}
-            aria-label={`Unlock ${pairName}`}
-            variant="text"
-            tone="violet"
-            isCompact
-            isDisabled={!isLocked}
-            onPress={() => {
-              setUnlockedIds([...unlockedIds, lock.id]);
-              runCommand({ type: "unlockPartners", playerId: lock.playerAId });
-            }}
-          />
-        </View>
-      );
-    });
 }
 
 export function PartnerLocksSheet({ rows, onClose }: PartnerLocksSheetProps) {
@@ -151,14 +111,6 @@ export function PartnerLocksSheet({ rows, onClose }: PartnerLocksSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  pair: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    paddingLeft: SPACING.md,
-    borderRadius: RADIUS.control,
-  },
-  pairName: { flex: 1, paddingVertical: SPACING.sm },
   option: {
     flexDirection: "row",
     alignItems: "center",

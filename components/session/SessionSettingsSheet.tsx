@@ -1,5 +1,3 @@
-import { type Ref, useImperativeHandle, useRef } from "react";
-
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { useCommand } from "@/hooks/useCommand";
@@ -13,36 +11,30 @@ interface SessionSettingsSheetProps {
   onClose: () => void;
 }
 
-interface SettingsFormHandle {
-  saveSettings: () => void;
-}
-
-/** The form's state has to live inside the sheet, so the footer reaches it through `ref`. */
-function SettingsForm({ ref, onSaved }: { ref: Ref<SettingsFormHandle>; onSaved: () => void }) {
+function OpenSettingsSheet({ onClose }: Pick<SessionSettingsSheetProps, "onClose">) {
   const runCommand = useCommand();
   const form = useSessionForm(useSessionSelector((state) => state.session));
 
   function saveSettings() {
     // Only the changes are sent, so that another device's edit of another field survives.
     if (form.validateSettings() && runCommand({ type: "updateSettings", settings: form.changes })) {
-      onSaved();
+      onClose();
     }
   }
 
-  useImperativeHandle(ref, () => ({ saveSettings }));
-  return <SessionFields form={form} />;
-}
-
-export function SessionSettingsSheet({ isOpen, onClose }: SessionSettingsSheetProps) {
-  const formRef = useRef<SettingsFormHandle>(null);
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       onClose={onClose}
       title="Session settings"
-      footer={<Button label="Save" onPress={() => formRef.current?.saveSettings()} />}
+      footer={<Button label="Save" onPress={saveSettings} />}
     >
-      <SettingsForm ref={formRef} onSaved={onClose} />
+      <SessionFields form={form} />
     </Sheet>
   );
+}
+
+/** Closing unmounts the form, which discards its unsaved changes. */
+export function SessionSettingsSheet({ isOpen, onClose }: SessionSettingsSheetProps) {
+  return isOpen ? <OpenSettingsSheet onClose={onClose} /> : null;
 }

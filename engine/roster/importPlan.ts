@@ -6,8 +6,8 @@ import { isFeatureAllowed } from "@/engine/plan/limits";
 import type { Player, PlayerProfile } from "@/types/records";
 import type { Plan } from "@/types/session";
 
-import { getCachedNameKey } from "./nameKey";
-import { findNamesake, getNameTakenMessage, type KnownPlayers } from "./playerSearch";
+import { getCachedNameKey, getNameKey } from "./nameKey";
+import { findPlayerByNameKey, getNameTakenMessage, type KnownPlayers } from "./playerSearch";
 import { DEFAULT_PROFILE, profileSchema } from "./profile";
 import { roundToSkill } from "./reader/fieldValues";
 import type { ListItem } from "./reader/listItem";
@@ -46,24 +46,27 @@ export function planImport(
   plan: Plan,
 ): ImportRow[] {
   const listedCounts = countBy(items.filter(isListedPlayer), getCachedNameKey);
-  const isNameHere = (name: string) => {
-    const namesake = findNamesake(name, known);
+  const isNameHere = (nameKey: string) => {
+    const namesake = findPlayerByNameKey(nameKey, known);
     return namesake !== undefined && isPresent(known.sessionPlayers, namesake.id);
   };
 
   const rows = assignKeys(items).map(({ key, item }) => {
     const isPlayer = isListedPlayer(item);
-    const isRepeated = isPlayer && (listedCounts[getCachedNameKey(item)] ?? 0) > 1;
-    const { isIncluded = isPlayer && (isRepeated || !isNameHere(item.name)), ...changes } =
+    const listedKey = getCachedNameKey(item);
+    const isRepeated = isPlayer && (listedCounts[listedKey] ?? 0) > 1;
+    const { isIncluded = isPlayer && (isRepeated || !isNameHere(listedKey)), ...changes } =
       edits[key] ?? {};
     const name = changes.name ?? (item.name || item.text);
-    const savedPlayer = findNamesake(name, known);
+    const nameKey = name === item.name ? listedKey : getNameKey(name);
+    const savedPlayer = findPlayerByNameKey(nameKey, known);
     return {
       key,
+      nameKey,
       item,
       profile: { ...mergeDetails(item, savedPlayer, plan), ...changes, name },
       savedPlayer,
-      isAlreadyHere: isNameHere(name),
+      isAlreadyHere: isNameHere(nameKey),
       isIncluded,
       needsNameField: isRepeated || changes.name !== undefined,
     };
@@ -71,10 +74,10 @@ export function planImport(
 
   const includedCounts = countBy(
     rows.filter(({ isIncluded }) => isIncluded),
-    ({ profile }) => getCachedNameKey(profile),
+    "nameKey",
   );
-  return rows.map((row) => {
-    const isTaken = row.isAlreadyHere || (includedCounts[getCachedNameKey(row.profile)] ?? 0) > 1;
+  return rows.map(({ nameKey, ...row }) => {
+    const isTaken = row.isAlreadyHere || (includedCounts[nameKey] ?? 0) > 1;
     const nameError = row.isIncluded ? getNameError(row.profile.name, isTaken) : null;
     const needsNameField = row.isIncluded && (row.needsNameField || nameError !== null);
     return { ...row, needsNameField, nameError };

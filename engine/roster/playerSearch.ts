@@ -20,11 +20,14 @@ const indexByName = memoizeByIdentity((savedPlayers: Player[]) => {
   return playersByName;
 });
 
-/** Finds the saved player with an equal name. Of several, it prefers the one in the session. */
-export function findNamesake(name: string, known: KnownPlayers): Player | undefined {
-  if (name.trim() === "") return undefined;
-  const namesakes = indexByName(known.savedPlayers).get(getNameKey(name)) ?? [];
+/** Of several saved players with this name key, it prefers the one in the session. */
+export function findPlayerByNameKey(nameKey: string, known: KnownPlayers): Player | undefined {
+  const namesakes = indexByName(known.savedPlayers).get(nameKey) ?? [];
   return namesakes.find(({ id }) => known.sessionPlayers[id]) ?? namesakes[0];
+}
+
+export function findNamesake(name: string, known: KnownPlayers): Player | undefined {
+  return name.trim() === "" ? undefined : findPlayerByNameKey(getNameKey(name), known);
 }
 
 /** Ignores case and accents. Matches at the start of a word come first. */

@@ -15,7 +15,7 @@ import {
   WEEKDAYS,
 } from "./vocabulary";
 
-export interface LineContext {
+interface LineContext {
   hasOnePersonPerLine: boolean;
   /** The line directly above names a player. */
   isAfterPlayer: boolean;
@@ -25,7 +25,7 @@ export interface LineContext {
   isEmphasisRare: boolean;
 }
 
-export interface LineReading {
+interface LineReading {
   entries: Entry[];
   /** Why the line adds nobody. Set exactly when `entries` is empty. */
   skipReason?: SkipReason;

@@ -86,7 +86,8 @@ function parseRows(text: string, delimiter: string): TableRow[] {
 function findHeaderLayout(rows: TableRow[], delimiter: string): TableLayout | null {
   const layouts = rows.flatMap(({ cells }, index) => {
     const dataRows = rows.slice(index + 1).map((row) => row.cells);
-    if (cells.length < 2 || dataRows.every((row) => row.length < 2)) return [];
+    const isAboveFreeText = dataRows.length > 0 && dataRows.every((row) => row.length < 2);
+    if (cells.length < 2 || isAboveFreeText) return [];
     // A data row can hold a header's word, as in "Ana, Member, 3.5".
     if (cells.some((cell) => /^\d[.,]\d+$/.test(cell))) return [];
     const columns = parseHeader(cells);

@@ -32,7 +32,8 @@ export function readTable(table: Table): ListItem[] {
   const { rows, firstDataIndex } = table;
   let { columns } = table;
   let section = PLAYING_SECTION;
-  const headerCellCount = rows[firstDataIndex - 1]?.cells.length ?? Infinity;
+  const headerCells = rows[firstDataIndex - 1]?.cells ?? [];
+  const hasCommaHeader = table.delimiter === "," && headerCells.length > 1;
   const genders = new Set(rows.map(({ cells }) => cells[columns.gender ?? -1]?.toUpperCase()));
   // H is "hombre" or "homme". Beside it, M is "mujer" unless women are marked F.
   const genderAliases = new Map([["H", "M"]]);
@@ -50,7 +51,9 @@ export function readTable(table: Table): ListItem[] {
       if (heading) section = enterSection(section, heading);
       return createItem(row, { skipReason: "heading" });
     }
-    const cells = joinDecimalComma(row.cells, columns, headerCellCount);
+    const cells = hasCommaHeader
+      ? joinDecimalComma(row.cells, columns, headerCells.length)
+      : row.cells;
     return readRow(row, section, (role) => {
       const cell = cells[columns[role] ?? -1] ?? "";
       return role === "gender" ? (genderAliases.get(cell.toUpperCase()) ?? cell) : cell;

@@ -68,7 +68,7 @@ type ValueKind = "gender" | "skill" | "externalRating" | "status" | "word" | "wo
 export function getValueKind(value: string): ValueKind {
   if (value.length > MAX_HEADER_LENGTH) return "other";
   if (parseGender(value)) return "gender";
-  if (/^\d(?:[.,]\d+)?\+?$/.test(value))
+  if (/^\d(?:[.,]\d+)?(?:\+|e\+?0+)?$/i.test(value))
     return isComputedRating(value) ? "externalRating" : "skill";
   if (!/\d/.test(value) && parseSkill(value)) return "skill";
   const { name } = parseEntry(value);

@@ -12,7 +12,7 @@ export function foldText(text: string): string {
 }
 
 /** Builds a regular expression group from comma-separated alternatives. */
-export function joinAlternatives(alternatives: string): string {
+function joinAlternatives(alternatives: string): string {
   return `(?:${alternatives.trim().replace(/,\s+/g, "|")})`;
 }
 

@@ -58,6 +58,8 @@ test.each([
     "Ana\tgood\tF\nBen\t4\tM\nDev\t3\tM",
     ["Ana|F", "Ben|4|M", "Dev|3|M"],
   ],
+  ["a header without rows", "First name;Last name;Level", []],
+  ["a number beside the skill", "Riverside\n\nAna\t3\t50\nBen\t4\t12", ["Ana|3", "Ben|4"]],
   ["no name column", "Skill,Gender\n3.5,F\n4,M", []],
   ["an unquoted decimal comma", "Name,Skill,Sex\nAna,3,5,F\nBen,4,M", ["Ana|3.5|F", "Ben|4|M"]],
   ["a header word in the data", "Ana R,Member,3.5\nBen O,Member,4.0", ["Ana R|3.5", "Ben O|4"]],
