@@ -26,7 +26,7 @@ export function PlayerRecordsScreen() {
           hint="See each player's wins and losses across every session."
         >
           <Button
-            label="Upgrade"
+            label="See Pro"
             variant="upgrade"
             onPress={() => dispatch(upgradeOpened("fullHistory"))}
           />

@@ -5,7 +5,7 @@ import { MatchCard } from "@/components/match/MatchCard";
 import { TeamRow } from "@/components/match/TeamRow";
 import { VsRule } from "@/components/match/VsRule";
 import { Touchable } from "@/components/ui/Touchable";
-import { RADIUS, SPACING } from "@/constants/layout";
+import { RADIUS } from "@/constants/layout";
 import { getWinningSide } from "@/engine/records/match";
 import { describeResult } from "@/engine/stats/describeResult";
 import type { HistoryEntry } from "@/engine/stats/matchHistory";
@@ -54,12 +54,7 @@ export function HistoryCard({ entry, names, courtLabel, action, onPress }: Histo
 
   if (matchNumber === null) {
     return (
-      <MatchCard
-        title="Struck out"
-        subtitle={`Not counted · ${subtitle}`}
-        tone="red"
-        style={styles.card}
-      >
+      <MatchCard title="Struck out" subtitle={`Not counted · ${subtitle}`} tone="red">
         {teams}
       </MatchCard>
     );
@@ -73,7 +68,6 @@ export function HistoryCard({ entry, names, courtLabel, action, onPress }: Histo
       tone="neutral"
       titleAction={{ label: `${title} options`, onPress }}
       action={action}
-      style={styles.card}
     >
       <Touchable aria-label={describeResult(match, names)} onPress={onPress} style={styles.teams}>
         {teams}
@@ -83,6 +77,5 @@ export function HistoryCard({ entry, names, courtLabel, action, onPress }: Histo
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.md },
   teams: { borderRadius: RADIUS.small },
 });

@@ -1,10 +1,8 @@
 import { useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
 
 import { NoResults } from "@/components/stats/NoResults";
 import { ResultsList } from "@/components/stats/ResultsList";
 import { Button } from "@/components/ui/Button";
-import { SPACING } from "@/constants/layout";
 import { getUndoableMatch } from "@/engine/records/history";
 import { getDisplayNames } from "@/engine/roster/displayNames";
 import { getMatchHistory, type HistoryEntry } from "@/engine/stats/matchHistory";
@@ -67,7 +65,6 @@ export function MatchHistory() {
         data={entries}
         keyExtractor={(entry) => entry.match.id}
         renderItem={renderEntry}
-        contentContainerStyle={styles.content}
       />
       {selectedEntry && (
         <ResultSheets entry={selectedEntry} names={names} onClose={() => setSelectedId(null)} />
@@ -75,7 +72,3 @@ export function MatchHistory() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { padding: SPACING.lg, paddingBottom: SPACING.xs },
-});

@@ -53,6 +53,7 @@ export function Leaderboard({ header }: LeaderboardProps) {
       keyExtractor={(item) => (item === HEADER_ITEM ? item : item.playerId)}
       getItemType={(item) => (item === HEADER_ITEM ? item : "row")}
       stickyHeaderIndices={STICKY_INDEXES}
+      ItemSeparatorComponent={null}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.leaders}>
@@ -85,5 +86,5 @@ export function Leaderboard({ header }: LeaderboardProps) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg },
-  leaders: { gap: SPACING.sm, padding: SPACING.lg },
+  leaders: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -7,7 +7,8 @@ import type { LeaderboardRow, SortColumn } from "@/engine/stats/leaderboard";
 
 const WIDE_TABLE_MIN_WIDTH = 600;
 const WIDE_CELL_WIDTH = 68;
-const MIN_PLAYER_CELLS_WIDTH = 150;
+const NARROW_CELL_WIDTH = 41;
+const MIN_PLAYER_CELLS_WIDTH = 120;
 
 interface StatColumn {
   key: SortColumn;
@@ -19,7 +20,7 @@ interface StatColumn {
 }
 
 export interface TableLayout {
-  /** A wide table is a card. A narrow one runs edge to edge, with point difference under the name. */
+  /** A wide table is a card. A narrow one fills the width and has no point difference column. */
   isWide: boolean;
   columns: StatColumn[];
   cellWidth: number;
@@ -58,11 +59,11 @@ const WIDE_COLUMNS: StatColumn[] = [
 export function getTableLayout(windowWidth: number, fontScale: number): TableLayout {
   const scale = Math.max(1, fontScale);
   const isWide = windowWidth >= WIDE_TABLE_MIN_WIDTH * scale;
+  const contentWidth = isWide ? WIDE_CELL_WIDTH : NARROW_CELL_WIDTH;
   return {
     isWide,
     columns: isWide ? WIDE_COLUMNS : NARROW_COLUMNS,
-    cellWidth:
-      (isWide ? WIDE_CELL_WIDTH : MIN_TARGET_SIZE) * Math.min(scale, MAX_COMPACT_FONT_SCALE),
+    cellWidth: Math.max(MIN_TARGET_SIZE, contentWidth * Math.min(scale, MAX_COMPACT_FONT_SCALE)),
     playerCellsWidth: MIN_PLAYER_CELLS_WIDTH * scale,
   };
 }

@@ -35,7 +35,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 0,
-    marginBottom: SPACING.sm,
     paddingRight: 0,
     paddingVertical: SPACING.sm,
   },

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { ProgressBar } from "react-native-paper";
 
-import { ResultsList } from "@/components/stats/ResultsList";
+import { CardList } from "@/components/ui/CardList";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Note } from "@/components/ui/Note";
 import { SearchField } from "@/components/ui/SearchField";
@@ -50,7 +50,7 @@ export function RecordList() {
         )}
       </View>
       {records ? (
-        <ResultsList
+        <CardList
           data={searchPlayers(records, query)}
           keyExtractor={(record) => record.playerId}
           renderItem={({ item }) => (
@@ -63,7 +63,6 @@ export function RecordList() {
               hint="Try another part of the name."
             />
           }
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
       ) : (
@@ -85,6 +84,6 @@ export function RecordList() {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   progress: { gap: SPACING.md, padding: SPACING.xxl },
 });

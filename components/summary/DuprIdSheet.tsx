@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { useGuardedDispatch } from "@/hooks/useCommand";
-import { editPlayer } from "@/slices/playerThunks";
+import { editPlayers } from "@/slices/playerThunks";
 import type { Player } from "@/types/records";
 
 interface DuprIdSheetProps {
@@ -18,9 +18,12 @@ function DuprIdForm({ player, onClose }: DuprIdSheetProps) {
   const [error, setError] = useState<string>();
 
   const saveId = () => {
-    const externalId = text.trim();
-    if (externalId === "") setError("Enter the ID from the player's DUPR profile");
-    else if (dispatchGuarded(editPlayer(player.id, { ...player, externalId }), setError)) onClose();
+    if (text.trim() === "") {
+      setError("Enter the ID from the player's DUPR profile");
+      return;
+    }
+    const edit = { playerId: player.id, profile: { ...player, externalId: text } };
+    if (dispatchGuarded(editPlayers([edit]), setError)) onClose();
   };
 
   return (
@@ -34,6 +37,7 @@ function DuprIdForm({ player, onClose }: DuprIdSheetProps) {
           setError(undefined);
         }}
         onSubmitEditing={saveId}
+        autoFocus
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"

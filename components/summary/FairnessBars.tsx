@@ -59,7 +59,7 @@ export function FairnessBars({ row, name, ranges }: FairnessBarsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingVertical: SPACING.sm },
+  row: { gap: 2, paddingVertical: SPACING.xs },
   measures: { flexDirection: "row", gap: SPACING.sm },
   measure: { flex: 1, gap: 2 },
   track: { height: 8, borderRadius: RADIUS.pill },

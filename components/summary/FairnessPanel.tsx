@@ -3,7 +3,7 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { NoResults } from "@/components/stats/NoResults";
-import { ResultsList } from "@/components/stats/ResultsList";
+import { CardList } from "@/components/ui/CardList";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from "@/constants/layout";
@@ -68,10 +68,9 @@ export function FairnessPanel() {
   }
 
   return (
-    <ResultsList
+    <CardList
       data={orderBy(rows, sortMeasure, "desc")}
       keyExtractor={(row) => row.playerId}
-      contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
           <View role="radiogroup" aria-label="Sort by" style={styles.tiles}>
@@ -97,8 +96,7 @@ export function FairnessPanel() {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACING.lg },
-  header: { gap: SPACING.sm, marginBottom: SPACING.xs },
+  header: { gap: SPACING.sm },
   tiles: { flexDirection: "row", gap: SPACING.sm },
   tile: { flex: 1, gap: 2, padding: SPACING.sm, borderWidth: 2, borderRadius: RADIUS.control },
 });

@@ -9,8 +9,8 @@ import { getPlayerName, type PlayerNames } from "@/utils/playerNames";
 
 function formatStandingLine(row: LeaderboardRow, names: PlayerNames): string {
   const name = getPlayerName(names, row.playerId).text;
-  const details = `${formatWinPercent(row.winPercent)}, ${formatPointDifference(row.pointDifference)}`;
-  return `${row.rank}. ${name} ${formatWinLoss(row)} (${details})`;
+  const details = [formatWinPercent(row.winPercent), formatPointDifference(row.pointDifference)];
+  return `${row.rank}. ${name} ${formatWinLoss(row)} (${details.join(", ")})`;
 }
 
 /** The standings and every result as a chat message. Chat fonts are proportional, so no columns. */

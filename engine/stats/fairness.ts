@@ -32,7 +32,7 @@ function countPartners(playerId: PlayerId, matches: Match[]): number {
   return new Set(partnerIds).size;
 }
 
-/** `waitingUntil` closes the gap after the last turn; it is null for a player who is not waiting. */
+/** `waitingUntil` ends the gap after the last turn. It is null unless the player is waiting. */
 function getGaps(turns: Match[], waitingUntil: Timestamp | null): Gap[] {
   const gaps: Gap[] = [];
   let from: Timestamp | null = null;

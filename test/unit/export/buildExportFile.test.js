@@ -2,7 +2,7 @@ import { buildExportFile } from "@/engine/export/buildExportFile";
 import { getFileBaseName } from "@/engine/export/fileName";
 import { getTextSummary } from "@/engine/export/textSummary";
 import { getLeaderboard } from "@/engine/stats/leaderboard";
-import { deletePlayer, editPlayer } from "@/slices/playerThunks";
+import { deletePlayer, editPlayers } from "@/slices/playerThunks";
 import { createEngineContext } from "@/slices/sessionThunks";
 import { selectOwnerKey, selectSavedPlayers } from "@/slices/workspaceSelectors";
 import { createDriverWithResults, editDriverPlayer } from "@/test/support/results";
@@ -76,7 +76,9 @@ describe("when a player with a result is deleted while on court", () => {
     const sessionId = device.startSession({ players: 4 });
     const players = selectSavedPlayers(device.getState());
     for (const player of players)
-      device.dispatch(editPlayer(player.id, { ...player, externalId: "ABC123" }));
+      device.dispatch(
+        editPlayers([{ playerId: player.id, profile: { ...player, externalId: "ABC123" } }]),
+      );
     device.finishMatch(sessionId);
     device.dispatch(deletePlayer(players[0].id));
     device.finishMatch(sessionId);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import map from "lodash/map";
 import sumBy from "lodash/sumBy";
 
