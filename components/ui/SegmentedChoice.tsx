@@ -56,9 +56,11 @@ export function SegmentedChoice<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", borderWidth: 1, borderRadius: RADIUS.control },
+  track: { flexDirection: "row", flexWrap: "wrap", borderWidth: 1, borderRadius: RADIUS.control },
   segment: {
-    flex: 1,
+    // Sized from its label, so large text wraps the row instead of breaking a word.
+    flexGrow: 1,
+    minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     justifyContent: "center",
     padding: SPACING.xs,

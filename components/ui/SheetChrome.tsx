@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingBottom: SPACING.xs,
   },
-  titles: { flex: 1, gap: 2 },
+  titles: { flex: 1, gap: 2, paddingTop: SPACING.xs },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
