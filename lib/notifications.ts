@@ -1,9 +1,8 @@
-// No notification handler is set, so the system shows nothing while the app is in the foreground,
-// where the app raises its own alerts.
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import type {
+  NotificationFilter,
   NotificationTapListener,
   PushRegistration,
   TimeUpNotification,
@@ -52,6 +51,21 @@ export function subscribeToNotificationTaps(listener: NotificationTapListener): 
   if (launchResponse) handleResponse(launchResponse);
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
   return () => subscription.remove();
+}
+
+/** In the foreground the system shows only the notifications whose data `shouldShow` accepts. */
+export function setForegroundFilter(shouldShow: NotificationFilter): void {
+  Notifications.setNotificationHandler({
+    async handleNotification({ request }) {
+      const isShown = shouldShow(request.content.data ?? {});
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: isShown,
+        shouldSetBadge: false,
+      };
+    },
+  });
 }
 
 /** Resolves to the device's FCM or APNs token, or to null where there is none, as in Expo Go. */

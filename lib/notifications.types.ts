@@ -13,3 +13,5 @@ export interface TimeUpNotification {
 }
 
 export type NotificationTapListener = (data: Record<string, unknown>) => void;
+
+export type NotificationFilter = (data: Record<string, unknown>) => boolean;

@@ -2,6 +2,7 @@
 import noop from "lodash/noop";
 
 import type {
+  NotificationFilter,
   NotificationTapListener,
   PushRegistration,
   TimeUpNotification,
@@ -19,6 +20,8 @@ export async function hasNotificationPermission(): Promise<boolean> {
 export function subscribeToNotificationTaps(_listener: NotificationTapListener): () => void {
   return noop;
 }
+
+export function setForegroundFilter(_shouldShow: NotificationFilter): void {}
 
 export async function getPushRegistration(): Promise<PushRegistration | null> {
   return null;

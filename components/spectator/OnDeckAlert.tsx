@@ -7,6 +7,7 @@ import { loadSound, playSound } from "@/lib/sound";
 import { claimOnDeckAlert } from "@/services/liveLink/onDeckAlert";
 import { selectPreferences } from "@/slices/preferencesSlice";
 import { selectWatch } from "@/slices/watchSlice";
+import type { BoardPlayer } from "@/types/board";
 import type { LiveBoard } from "@/types/liveLink";
 
 import { FLASH_DURATION_MS, OnDeckFlash } from "./OnDeckFlash";
@@ -14,11 +15,11 @@ import { FLASH_DURATION_MS, OnDeckFlash } from "./OnDeckFlash";
 interface OnDeckAlertProps {
   shareCode: string;
   session: LiveBoard["session"];
-  playerName: string;
+  player: BoardPlayer;
 }
 
 /** Flashes, chimes and vibrates once per turn. Key it by the watched player's id. */
-export function OnDeckAlert({ shareCode, session, playerName }: OnDeckAlertProps) {
+export function OnDeckAlert({ shareCode, session, player }: OnDeckAlertProps) {
   const store = useAppStore();
   const alertedTurnKey = useAppSelector((state) => selectWatch(state, shareCode)?.alertedTurnKey);
   const [flashedTurnKey, setFlashedTurnKey] = useState(alertedTurnKey);
@@ -39,5 +40,9 @@ export function OnDeckAlert({ shareCode, session, playerName }: OnDeckAlertProps
     return () => clearTimeout(timer);
   }, [isFlashing, alertedTurnKey]);
 
-  return isFlashing && <OnDeckFlash playerName={playerName} />;
+  // A player who is called to a court during the flash needs to see which one.
+  if (!isFlashing || !(player.id in session.upFirstTurns)) return null;
+  return (
+    <OnDeckFlash playerName={player.name} onDismiss={() => setFlashedTurnKey(alertedTurnKey)} />
+  );
 }

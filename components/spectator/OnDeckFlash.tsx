@@ -3,7 +3,8 @@ import { Animated, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import { Touchable } from "@/components/ui/Touchable";
+import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import { HAS_NATIVE_DRIVER } from "@/constants/motion";
 import { FIXED_COLORS, TV_COLORS } from "@/constants/palette";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
@@ -18,8 +19,13 @@ const TEXT_PROPS = {
   maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
 };
 
+interface OnDeckFlashProps {
+  playerName: string;
+  onDismiss: () => void;
+}
+
 /** Covers the screen and flashes. Under reduced motion it holds one colour. */
-export function OnDeckFlash({ playerName }: { playerName: string }) {
+export function OnDeckFlash({ playerName, onDismiss }: OnDeckFlashProps) {
   const isMotionReduced = useReducedMotion();
   const [whiteOpacity] = useState(() => new Animated.Value(0));
 
@@ -48,6 +54,11 @@ export function OnDeckFlash({ playerName }: { playerName: string }) {
         <Text variant="title" {...TEXT_PROPS}>
           {playerName}, you play on the next free court.
         </Text>
+        <Touchable aria-label="Got it" onPress={onDismiss} style={styles.button}>
+          <Text variant="cardTitle" color={FIXED_COLORS.white}>
+            Got it
+          </Text>
+        </Touchable>
       </View>
     </View>
   );
@@ -62,5 +73,13 @@ const styles = StyleSheet.create({
   },
   whiteLayer: { position: "absolute", inset: 0, backgroundColor: FIXED_COLORS.white },
   content: { alignItems: "center", gap: SPACING.md, padding: SPACING.xl },
+  button: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: "center",
+    marginTop: SPACING.xl,
+    paddingHorizontal: SPACING.xxl,
+    borderRadius: RADIUS.control,
+    backgroundColor: FIXED_COLORS.ink,
+  },
   headline: { fontSize: 40 },
 });

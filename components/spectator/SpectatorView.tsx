@@ -1,13 +1,11 @@
 import { useState } from "react";
 
 import { Screen } from "@/components/ui/Screen";
-import { getDisplayNames } from "@/engine/roster/displayNames";
 import { estimateWaits } from "@/engine/rotation/waitEstimates";
 import { getUsableCourts } from "@/engine/session/courts";
 import { useClockSelector } from "@/hooks/useClockSelector";
 import { useOnDeckWatch } from "@/hooks/useOnDeckWatch";
 import type { PlayerId } from "@/types/records";
-import { getPlayerName } from "@/utils/playerNames";
 import { MINUTE_MS } from "@/utils/time";
 
 import { AlertNotes } from "./AlertNotes";
@@ -24,6 +22,7 @@ export function SpectatorView(link: OpenLink) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const watch = useOnDeckWatch(shareCode, status === "live");
   const { playerId } = watch;
+  const player = playerId === null ? undefined : board.sessionPlayers[playerId];
   const estimateTime = useClockSelector((now) => now - (now % MINUTE_MS));
   const courts = getUsableCourts(board.courts, isOwnerPro ? "pro" : "free");
   const estimates = estimateWaits(
@@ -72,12 +71,12 @@ export function SpectatorView(link: OpenLink) {
           </SpectatorBoard>
         </Screen>
       )}
-      {playerId !== null && (
+      {player && (
         <OnDeckAlert
-          key={playerId}
+          key={player.id}
           shareCode={shareCode}
           session={board.session}
-          playerName={getPlayerName(getDisplayNames(board.sessionPlayers), playerId).text}
+          player={player}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import difference from "lodash/difference";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -10,6 +11,7 @@ import { DARK_PALETTE, TV_COLORS } from "@/constants/palette";
 import { ThemeContext } from "@/context/ThemeContext";
 import { getPlayerIds } from "@/engine/records/match";
 import { getDisplayNames } from "@/engine/roster/displayNames";
+import { getVisibleCourts } from "@/engine/session/courts";
 import { getQueueCards } from "@/engine/session/queue";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useLandscapeLock } from "@/hooks/useLandscapeLock";
@@ -20,7 +22,7 @@ import type { PlayerId } from "@/types/records";
 import { TvConnectionStatus, type TvConnection } from "./TvConnectionStatus";
 import { TvCourtGrid } from "./TvCourtGrid";
 import { TvJoinCard } from "./TvJoinCard";
-import { getTvScale } from "./tvLayout";
+import { getQueueWidth, getTvScale } from "./tvLayout";
 import { TvQueueCard } from "./TvQueueCard";
 import { TvText } from "./TvText";
 import { TvWaitingStrip } from "./TvWaitingStrip";
@@ -31,7 +33,6 @@ const SLOTS = ["upFirst", "upNext"] as const;
 const PAGE_PADDING = 20;
 const GAP = 12;
 const HEADER_HEIGHT = 56;
-const QUEUE_WIDTH = 440;
 
 interface TvBoardProps {
   board: Omit<LiveBoard, "session"> & {
@@ -62,9 +63,10 @@ function ExitButton({ scale }: { scale: number }) {
 
 /** The read-only, full-screen view of the courts and the queue. It never scrolls. */
 export function TvBoard({ board, waitingIds, link, connection, onSharePress }: TvBoardProps) {
+  const isFocused = useIsFocused();
   const scale = getTvScale(useWindowDimensions());
   const gap = GAP * scale;
-  const queueWidth = QUEUE_WIDTH * scale;
+  const queueWidth = getQueueWidth(getVisibleCourts(board.courts).length) * scale;
   const names = getDisplayNames(board.sessionPlayers);
   const queueCards = getQueueCards(board);
   const slots = SLOTS.map((slot) => ({
@@ -77,7 +79,7 @@ export function TvBoard({ board, waitingIds, link, connection, onSharePress }: T
 
   return (
     <ThemeContext value={DARK_PALETTE}>
-      <StatusBar hidden />
+      {isFocused && <StatusBar hidden />}
       <SafeAreaView style={styles.page}>
         <View style={[styles.fill, { gap, padding: PAGE_PADDING * scale }]}>
           <View

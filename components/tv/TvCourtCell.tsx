@@ -40,7 +40,7 @@ export const TvCourtCell = memo(function TvCourtCell({
   fontSize,
 }: TvCourtCellProps) {
   const isTimeUp = useIsTimeUp(match?.placement);
-  const headerFontSize = fontSize * 0.8;
+  const headerFontSize = fontSize * 0.88;
   const paddingHorizontal = fontSize * 0.35;
   const headerColors = isTimeUp
     ? { fill: colors.danger, label: FIXED_COLORS.ink, clock: FIXED_COLORS.ink }

@@ -27,8 +27,8 @@ export function TvJoinCard({ link, scale, onSharePress }: TvJoinCardProps) {
       <View role="group" aria-label="Join code" style={cardStyle}>
         <LinkQrCode url={link.url} size={196 * scale} />
         <View style={styles.text}>
-          <TvText fontSize={28 * scale} color={TV_COLORS.muted} numberOfLines={2}>
-            Scan for your alert
+          <TvText fontSize={30 * scale} color={TV_COLORS.muted}>
+            Scan to join
           </TvText>
           <TvText fontSize={52 * scale} color={TV_COLORS.accent} numberOfLines={2}>
             {formatShareCode(link.shareCode).replace(" ", "\n")}

@@ -16,8 +16,8 @@ import { TvNames, TvText } from "./TvText";
 const { colors, tones } = DARK_PALETTE;
 
 const SLOT_STYLES = {
-  upFirst: { nameSize: 54, header: colors.primary, title: FIXED_COLORS.ink, body: tones.blue.fill },
-  upNext: { nameSize: 40, header: colors.inset, title: TV_COLORS.text, body: TV_COLORS.card },
+  upFirst: { nameSize: 58, header: colors.primary, title: FIXED_COLORS.ink, body: tones.blue.fill },
+  upNext: { nameSize: 42, header: colors.inset, title: TV_COLORS.text, body: TV_COLORS.card },
 };
 
 interface TvQueueCardProps {
@@ -61,7 +61,7 @@ export function TvQueueCard({ slot, card, names, width, scale }: TvQueueCardProp
           },
         ]}
       >
-        <TvText fontSize={fontSize * 0.85} color={slotStyle.title} style={styles.title}>
+        <TvText fontSize={fontSize * 0.8} color={slotStyle.title} style={styles.title}>
           {title}
         </TvText>
         <TvText fontSize={24 * scale} color={slotStyle.title} style={styles.subtitle}>

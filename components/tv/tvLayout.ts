@@ -20,11 +20,11 @@ const REFERENCE_SIZE: Size = { width: 1920, height: 1080 };
 
 const MAX_FONT_SIZE = 104;
 /** The mean advance of a bold system-font character, in em. */
-const CHARACTER_WIDTH_EM = 0.58;
+const CHARACTER_WIDTH_EM = 0.54;
 const MIN_NAME_SCALE = 0.65;
 
 /** A header line and four names. */
-const CELL_HEIGHT_EM = 6.2;
+const CELL_HEIGHT_EM = 6.1;
 /** The padding and the two-digit score beside the names. */
 export const CELL_RESERVED_WIDTH_EM = 3;
 
@@ -34,6 +34,11 @@ export function getTvScale({ width, height }: Size): number {
     Math.max(width, height) / REFERENCE_SIZE.width,
     Math.min(width, height) / REFERENCE_SIZE.height,
   );
+}
+
+/** The queue's width in reference pixels. Few courts leave more room for it. */
+export function getQueueWidth(courtCount: number): number {
+  return courtCount <= 4 ? 560 : 440;
 }
 
 /** The length that fits three names in four. It comes from the roster, so the grid stays still. */
