@@ -1,0 +1,83 @@
+import { configureStore } from "@reduxjs/toolkit";
+
+import { startEntitlementSync } from "@/services/billing/entitlementSync";
+import { signedIn } from "@/slices/accountSlice";
+import { selectIsPlanKnown, selectPlan } from "@/slices/planSlice";
+import { rootReducer } from "@/slices/rootReducer";
+import { MINUTE_MS } from "@/utils/time";
+
+jest.mock("@/lib/network", () => ({ subscribeToResume: () => () => {} }));
+jest.mock("@/services/account/loadAccountClient", () => ({
+  loadAccountClient: async () => ({ subscribeToEntitlement: () => () => {} }),
+}));
+
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const RENEWS_AT = 30 * DAY_MS;
+const PRO = { plan: "pro", status: "active", renewsAt: RENEWS_AT, paidUntil: RENEWS_AT };
+
+/** Signs in only if `callFunction` is given. */
+async function startSync({ callFunction, billing = null }) {
+  const store = configureStore({ reducer: rootReducer });
+  const uid = callFunction ? "ana" : null;
+  if (uid) store.dispatch(signedIn({ uid, email: "ana@fairfour.test" }));
+  const firebase = { getOrganizerClient: async () => ({ callFunction }) };
+  startEntitlementSync({ store, firebase, billing, uid });
+  await jest.advanceTimersByTimeAsync(0);
+  return store;
+}
+
+async function moveClockTo(time) {
+  jest.setSystemTime(time);
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: 0 });
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test("with no billing and no account, the plan is known to be free", async () => {
+  const state = (await startSync({})).getState();
+  expect([selectPlan(state), selectIsPlanKnown(state)]).toEqual(["free", true]);
+});
+
+test("a plan that runs out while the app is open ends within a minute", async () => {
+  const callFunction = jest
+    .fn()
+    .mockResolvedValueOnce(PRO)
+    .mockResolvedValue({ ...PRO, plan: "free", status: "expired" });
+  const store = await startSync({ callFunction });
+  expect(selectPlan(store.getState())).toBe("pro");
+
+  await moveClockTo(RENEWS_AT);
+  expect(selectPlan(store.getState())).toBe("free");
+});
+
+test("offline, the plan outlasts its renewal date by the grace period only", async () => {
+  const callFunction = jest
+    .fn()
+    .mockResolvedValueOnce(PRO)
+    .mockRejectedValue({ code: "functions/internal" });
+  const store = await startSync({ callFunction });
+
+  await moveClockTo(RENEWS_AT + 2 * DAY_MS);
+  expect(selectPlan(store.getState())).toBe("pro");
+  await moveClockTo(RENEWS_AT + 3 * DAY_MS);
+  expect(selectPlan(store.getState())).toBe("free");
+});
+
+test("an account keeps its own plan on a device whose purchase is another account's", async () => {
+  const billing = {
+    getEntitlement: async () => ({ entitlement: PRO, proof: "receipt" }),
+    subscribeToChanges: () => () => {},
+  };
+  const callFunction = async (_, { proof }) =>
+    proof ? Promise.reject({ code: "functions/already-exists" }) : PRO;
+
+  const store = await startSync({ callFunction, billing });
+
+  expect(selectPlan(store.getState())).toBe("pro");
+});
