@@ -1,7 +1,7 @@
 const INITIAL_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 30_000;
 
-export interface Backoff {
+interface Backoff {
   /** Runs `retry` after 1, 2, 4… up to 30 s. Replaces a retry that is still pending. */
   schedule(retry: () => void): void;
   /** Cancels the pending retry and restarts the sequence at 1 s. */

@@ -19,9 +19,10 @@ export function createFirebaseConnection(
 ): FirebaseConnection {
   const createGetter = (appName: "organizer" | "spectator") =>
     cacheClient(async () => {
-      const [sdk, configure] = await Promise.all([import("./sdk"), loadConfigure?.()]);
-      const persistence = appName === "organizer" ? sdk.storedPersistence : sdk.inMemoryPersistence;
-      return sdk.createFirebaseClient({ appName, options, persistence, configure });
+      const [{ createFirebaseClient, inMemoryPersistence, storedPersistence }, configure] =
+        await Promise.all([import("./sdk"), loadConfigure?.()]);
+      const persistence = appName === "organizer" ? storedPersistence : inMemoryPersistence;
+      return createFirebaseClient({ appName, options, persistence, configure });
     });
 
   return {

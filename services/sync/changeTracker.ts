@@ -56,7 +56,10 @@ export function createChangeTracker(
     /** Runs after every action. It compares identities, so a score tap reads no history. */
     detectChanges(): void {
       const before = previous;
-      const { players, sessions, archived } = (previous = local.getWorkspace());
+      const workspace = local.getWorkspace();
+      const { players, sessions, archived } = workspace;
+      // Set before scheduling, which dispatches and so calls this function again.
+      previous = workspace;
 
       for (const [sessionId, state] of Object.entries(sessions)) {
         const previousState = before.sessions[sessionId];

@@ -16,7 +16,7 @@ interface SyncOptions extends Omit<SyncContext, "local"> {
   ownerId: string;
 }
 
-export interface SyncController {
+interface SyncController {
   setNetworkState(state: NetworkState): void;
   stop(): void;
 }
