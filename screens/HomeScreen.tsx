@@ -11,13 +11,13 @@ import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { Wordmark } from "@/components/ui/Wordmark";
-import { useAppSelector } from "@/hooks/useStore";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { selectActiveSessions, selectPastSessions } from "@/slices/workspaceSelectors";
 
 export function HomeScreen() {
   const navigation = useNavigation();
-  const activeSessions = useAppSelector(selectActiveSessions);
-  const pastSessions = useAppSelector(selectPastSessions);
+  const activeSessions = useFocusedSelector(selectActiveSessions);
+  const pastSessions = useFocusedSelector(selectPastSessions);
   const sessions = [...activeSessions, ...pastSessions];
   const lastSession = maxBy(
     sessions.filter(({ playerCount }) => playerCount > 0),

@@ -87,7 +87,9 @@ function getColumnKind(values: string[]): ValueKind | null {
   const isMostly = (...expectedKinds: ValueKind[]) =>
     kinds.filter((kind) => expectedKinds.includes(kind)).length * 2 > kinds.length;
 
-  if (isMostly("skill", "externalRating")) {
+  // Half is enough, so that one bad cell in a table of two rows does not hide the column.
+  const levelCount = kinds.filter((kind) => kind === "skill" || kind === "externalRating").length;
+  if (levelCount * 2 >= kinds.length) {
     return kinds.includes("externalRating") ? "externalRating" : "skill";
   }
   if (isMostly("word", "words")) return isMostly("word") ? "word" : "words";

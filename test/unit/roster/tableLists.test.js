@@ -60,6 +60,7 @@ test.each([
   ],
   ["a header without rows", "First name;Last name;Level", []],
   ["a number beside the skill", "Riverside\n\nAna\t3\t50\nBen\t4\t12", ["Ana|3", "Ben|4"]],
+  ["a word before one of two skills", "Ana\tabout 3.5\tF\nBen\t4\tM", ["Ana|3.5|F", "Ben|4|M"]],
   ["no name column", "Skill,Gender\n3.5,F\n4,M", []],
   ["an unquoted decimal comma", "Name,Skill,Sex\nAna,3,5,F\nBen,4,M", ["Ana|3.5|F", "Ben|4|M"]],
   ["a header word in the data", "Ana R,Member,3.5\nBen O,Member,4.0", ["Ana R|3.5", "Ben O|4"]],
