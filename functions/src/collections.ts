@@ -19,7 +19,7 @@ type SessionStub = LinkFields & { ownerId: string };
 export type StoredSession = (SessionDocument | SessionStub) & { isDeleting?: true };
 
 /** An entitlement that an administrator wrote has no `purchaseKey`. */
-export type StoredEntitlement = EntitlementDocument & { purchaseKey?: string };
+type StoredEntitlement = EntitlementDocument & { purchaseKey?: string };
 
 /** A live link. Its id is its share code, which is never given to another link. */
 export interface Link {

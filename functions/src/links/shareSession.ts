@@ -15,7 +15,7 @@ type ShareRequest = RequestOf<"shareSession">;
 
 const LINK_DURATION_MS = 12 * 60 * MINUTE_MS;
 
-// `already-exists` confirms that a code is in use, so sharing is limited as guessing is.
+// `already-exists` reveals that a code is in use, so unlimited calls would allow guessing codes.
 const SHARE_LIMIT: RateLimit = { name: "share", maxCount: 20, windowMs: 10 * MINUTE_MS };
 
 /** Reserves the code and marks the session as shared, creating a stub if it has not been pushed. */

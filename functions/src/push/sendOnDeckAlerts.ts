@@ -82,7 +82,7 @@ async function sendAlert(sessionId: SessionId, alert: ClaimedAlert, senders: Pus
     const outcome = await senders[platform].sendPush(pushToken, {
       title: "You're on deck",
       body: `${player.name}, you play on the next free court.`,
-      data: { type: "onDeck", shareCode: alert.linkId },
+      data: { type: "onDeck", shareCode: alert.linkId, turnKey: alert.turn },
       sound: "chime.wav",
       channelId: "on-deck",
       expiresAt: Date.now() + ALERT_LIFETIME_MS,

@@ -28,7 +28,7 @@ test("the trigger pushes to a watcher whose player enters Up first", async () =>
       pushToken,
       title: "You're on deck",
       body: "Ana, you play on the next free court.",
-      data: { type: "onDeck", shareCode },
+      data: { type: "onDeck", shareCode, turnKey: "turn1" },
       sound: "chime.wav",
       channelId: "on-deck",
       expiresAt: expect.any(Number),

@@ -36,7 +36,7 @@ export function writeAsServer(dataByPath) {
   );
 }
 
-export function connectAs(uid, claims) {
+function connectAs(uid, claims) {
   return environment.authenticatedContext(uid, claims).firestore();
 }
 
