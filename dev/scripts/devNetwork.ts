@@ -13,7 +13,6 @@ interface DevNetwork {
   listenHost: string;
   /** The address at which the app reaches this computer. */
   appHost: string;
-  expoFlag: "--localhost" | "--lan";
 }
 
 export function resolveDevNetwork({
@@ -21,12 +20,12 @@ export function resolveDevNetwork({
   preferredHost,
   interfaces,
 }: NetworkOptions): DevNetwork {
-  if (!isLan) return { listenHost: LOOPBACK_HOST, appHost: LOOPBACK_HOST, expoFlag: "--localhost" };
+  if (!isLan) return { listenHost: LOOPBACK_HOST, appHost: LOOPBACK_HOST };
 
   const lanInterface = Object.values(interfaces)
     .flat()
     .find((candidate) => candidate?.family === "IPv4" && !candidate.internal);
   const appHost = preferredHost ?? lanInterface?.address;
   if (!appHost) throw new Error("--lan needs a network interface with an IPv4 address.");
-  return { listenHost: "0.0.0.0", appHost, expoFlag: "--lan" };
+  return { listenHost: "0.0.0.0", appHost };
 }

@@ -9,6 +9,7 @@ import { spawnBuffered, stopProcess, type Service } from "./processes";
 
 const WORKING_DIRECTORY = path.join(CACHE_DIRECTORY, "emulators");
 const READY_MESSAGE = "All emulators ready";
+const FUNCTIONS_LOADED_MESSAGE = "Loaded functions definitions";
 
 /** Keeps the Firebase CLI and the functions that it runs off the network. */
 const OFFLINE_CLI_ENV = {
@@ -20,6 +21,9 @@ const OFFLINE_CLI_ENV = {
   // A separate config store also hides the developer's Firebase login from the emulators.
   XDG_CONFIG_HOME: WORKING_DIRECTORY,
 };
+
+/** After the default 10 s, a busy computer would start the emulators with no functions. */
+const DISCOVERY_ENV = { FUNCTIONS_DISCOVERY_TIMEOUT: "120" };
 
 export function findFirebaseCli(): string | null {
   return which.sync("firebase", { nothrow: true });
@@ -55,7 +59,11 @@ export async function startEmulators(host: string): Promise<Service> {
     cliPath,
     ["emulators:start", "--project", EMULATOR_PROJECT_ID, "--only", "auth,firestore,functions"],
     // Detached from the terminal's Ctrl-C: after a second SIGINT the CLI leaves Firestore running.
-    { cwd: WORKING_DIRECTORY, env: { ...process.env, ...OFFLINE_CLI_ENV }, detached: true },
+    {
+      cwd: WORKING_DIRECTORY,
+      env: { ...process.env, ...OFFLINE_CLI_ENV, ...DISCOVERY_ENV },
+      detached: true,
+    },
   );
   const stop = () => stopProcess(child);
   process.once("exit", stop);
@@ -69,6 +77,11 @@ export async function startEmulators(host: string): Promise<Service> {
     child.once("error", reject);
     child.once("close", () => reject(new Error(`The emulators did not start:\n${getOutput()}`)));
   });
+  // The CLI reports that it is ready even if the functions failed to load.
+  if (!getOutput().includes(FUNCTIONS_LOADED_MESSAGE)) {
+    await stop();
+    throw new Error(`The functions did not load:\n${getOutput()}`);
+  }
   return { stop };
 }
 

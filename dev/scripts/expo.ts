@@ -2,13 +2,11 @@ import { spawnBuffered, waitForExit } from "./processes";
 
 export const EXPO_CLI_PATH = require.resolve("expo/bin/cli");
 
-/** Keeps the Expo CLI off the network. */
-export const OFFLINE_EXPO_ENV = {
-  EXPO_OFFLINE: "1",
-  EXPO_NO_TELEMETRY: "1",
-  // Disables the Bonjour advertisement and the DHCP broadcast that finds the gateway.
-  EXPO_UNSTABLE_HEADLESS: "1",
-};
+/** Keeps the Expo CLI from contacting Expo's servers. */
+export const OFFLINE_EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
+/** Also disables Bonjour and DHCP broadcasts, and with them the CLI's QR code and key commands. */
+export const LOOPBACK_EXPO_ENV = { ...OFFLINE_EXPO_ENV, EXPO_UNSTABLE_HEADLESS: "1" };
 
 interface ExportOptions {
   projectDirectory: string;
@@ -24,12 +22,7 @@ export async function exportApp(options: ExportOptions): Promise<void> {
     [EXPO_CLI_PATH, "export", "--output-dir", options.outputDirectory, ...options.args],
     {
       cwd: options.projectDirectory,
-      env: {
-        ...process.env,
-        ...OFFLINE_EXPO_ENV,
-        CI: "1",
-        ...options.env,
-      },
+      env: { ...process.env, ...LOOPBACK_EXPO_ENV, CI: "1", ...options.env },
     },
   );
   const exitCode = await waitForExit(child);

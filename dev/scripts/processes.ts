@@ -1,6 +1,8 @@
 import { spawn, type ChildProcess, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
 
+const MAX_OUTPUT_LENGTH = 100_000;
+
 /** Something that a script started and must stop before it exits. */
 export interface Service {
   stop(): Promise<void>;
@@ -21,12 +23,14 @@ export async function stopProcess(child: ChildProcess): Promise<void> {
   await waitForExit(child);
 }
 
-/** Spawns a process and buffers its stdout and stderr together, for error messages. */
+/** Spawns a process and buffers the end of its stdout and stderr, for error messages. */
 export function spawnBuffered(command: string, args: string[], options: SpawnOptions) {
   const child = spawn(command, args, { ...options, stdio: ["ignore", "pipe", "pipe"] });
   let output = "";
   for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding("utf8").on("data", (chunk: string) => (output += chunk));
+    stream.setEncoding("utf8").on("data", (chunk: string) => {
+      output = (output + chunk).slice(-MAX_OUTPUT_LENGTH);
+    });
   }
   return { child, getOutput: () => output };
 }

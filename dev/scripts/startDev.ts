@@ -5,7 +5,7 @@ import { createAccount } from "./accounts";
 import { resolveDevNetwork } from "./devNetwork";
 import { findFirebaseCli, startEmulators } from "./emulators";
 import { DEV_DIRECTORY } from "./environment";
-import { EXPO_CLI_PATH, OFFLINE_EXPO_ENV } from "./expo";
+import { EXPO_CLI_PATH, LOOPBACK_EXPO_ENV, OFFLINE_EXPO_ENV } from "./expo";
 import { createShutdownSignal, runInForeground, runScript, type Service } from "./processes";
 
 function findMissingTool(): string | null {
@@ -32,15 +32,17 @@ async function seedLogins(): Promise<void> {
   for (const { email, password } of accounts) console.log(`  ${email}  password: ${password}`);
 }
 
+// Every argument, such as --lan, --port or --ios, is also passed to `expo start`.
 runScript(async () => {
-  const { values: options } = parseArgs({
-    options: {
-      lan: { type: "boolean", default: false },
-      port: { type: "string", default: "8081" },
-    },
+  const args = process.argv.slice(2);
+  const { values } = parseArgs({
+    args,
+    strict: false,
+    options: { port: { type: "string", short: "p", default: "8081" } },
   });
-  const { listenHost, appHost, expoFlag } = resolveDevNetwork({
-    isLan: options.lan,
+  const isLan = values.lan === true;
+  const { listenHost, appHost } = resolveDevNetwork({
+    isLan,
     preferredHost: process.env.REACT_NATIVE_PACKAGER_HOSTNAME,
     interfaces: networkInterfaces(),
   });
@@ -50,18 +52,24 @@ runScript(async () => {
   try {
     if (signal.aborted) return;
     if (backend) await seedLogins();
-    console.log(
-      `\nOpen http://${appHost}:${options.port} in a browser. Ctrl-C stops everything.\n`,
-    );
+    console.log(`\nOpen http://${appHost}:${values.port} in a browser. Ctrl-C stops everything.\n`);
 
-    const args = [EXPO_CLI_PATH, "start", DEV_DIRECTORY, expoFlag, "--port", options.port];
+    const expoArgs = [
+      EXPO_CLI_PATH,
+      "start",
+      DEV_DIRECTORY,
+      ...args,
+      ...(isLan ? [] : ["--localhost"]),
+    ];
     const env = {
       ...process.env,
-      ...OFFLINE_EXPO_ENV,
+      ...(isLan ? OFFLINE_EXPO_ENV : LOOPBACK_EXPO_ENV),
+      // Bundles `import()` targets at the start, so none needs Metro once the device is offline.
+      EXPO_NO_METRO_LAZY: "1",
       REACT_NATIVE_PACKAGER_HOSTNAME: appHost,
       EXPO_PUBLIC_EMULATOR_HOST: backend ? appHost : "",
     };
-    const exitCode = await runInForeground(process.execPath, args, { signal, env });
+    const exitCode = await runInForeground(process.execPath, expoArgs, { signal, env });
     return signal.aborted ? 0 : exitCode;
   } finally {
     await backend?.stop();

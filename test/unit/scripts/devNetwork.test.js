@@ -14,7 +14,6 @@ test("everything stays on loopback without --lan", () => {
   expect(resolveDevNetwork({ isLan: false, preferredHost: "192.0.2.20", interfaces })).toEqual({
     listenHost: "127.0.0.1",
     appHost: "127.0.0.1",
-    expoFlag: "--localhost",
   });
 });
 
@@ -22,7 +21,6 @@ test("--lan gives the app this computer's IPv4 address", () => {
   expect(resolveDevNetwork({ isLan: true, interfaces })).toEqual({
     listenHost: "0.0.0.0",
     appHost: "192.0.2.10",
-    expoFlag: "--lan",
   });
 });
 
