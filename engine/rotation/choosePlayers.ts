@@ -4,6 +4,7 @@ import { isFour, type Candidate } from "./candidates";
 import { PENALTIES } from "./costs";
 import { createLookahead } from "./lookahead";
 import { assessMatch, getCompanyCost, getLowestMatchCost } from "./matchQuality";
+import { USUAL_MAX_DEEPER_COUNT } from "./modeRules";
 import type { Pool } from "./pool";
 import { buildShortlist, type ChoiceRequest, type ShortlistEntry } from "./shortlist";
 
@@ -13,8 +14,6 @@ export interface Choice {
   skipped: Candidate[];
   reason: Selection["reason"];
 }
-
-export const MAX_DEEPER_COUNT = 2;
 
 /**
  * Branch and bound over the shortlist. No cost is negative, so a partial group is dropped once it
@@ -41,31 +40,40 @@ function findCheapestGroup(entries: ShortlistEntry[], pool: Pool, request: Choic
     if (cost < best.cost) best = { players, cost };
   }
 
-  function extendGroup(group: Candidate[], cost: number, startIndex: number, deeperLimit: number) {
+  const promisedDeeperCount = sumBy(entries, (entry) => (entry.isPromised ? entry.deeperCount : 0));
+  const usualDeeperCount = Math.max(USUAL_MAX_DEEPER_COUNT, promisedDeeperCount);
+  const maxDeeperCount = Math.max(usualDeeperCount, rules.maxDeeperCount);
+
+  function getRulePenalty(players: Candidate[], deeperCount: number): number {
+    const misfit = rules.getMisfit(players);
+    if (deeperCount <= usualDeeperCount) return PENALTIES.misfit * misfit;
+    return misfit === 0 ? PENALTIES.extraDeeper : Infinity;
+  }
+
+  function extendGroup(group: Candidate[], cost: number, startIndex: number, frontCount: number) {
     let omissionCost = 0;
     for (let index = startIndex; index < entries.length; index += 1) {
       const entry = entries[index]!;
       let nextCost = cost + omissionCost + entry.inclusionCost;
       omissionCost += entry.omissionCost;
       const freeSeatCount = request.seatCount - group.length - entry.unit.length;
-      if (freeSeatCount < 0 || entry.deeperCount > deeperLimit || nextCost >= best.cost) continue;
+      const nextFrontCount = frontCount + entry.unit.length - entry.deeperCount;
+      // Once past the front of the queue, every seat still free also goes to a deeper player.
+      const deeperCount = entry.deeperCount > 0 ? request.seatCount - nextFrontCount : 0;
+      if (freeSeatCount < 0 || deeperCount > maxDeeperCount || nextCost >= best.cost) continue;
 
       const players = group.concat(entry.unit);
-      const misfitCost = PENALTIES.misfit * rules.getMisfit(players);
+      const penalty = getRulePenalty(players, deeperCount);
       if (rules.canReorder) {
         for (const player of entry.unit) nextCost += getCompanyCost(player, group);
       }
-      if (nextCost + misfitCost >= best.cost) continue;
-      if (freeSeatCount === 0) {
-        considerGroup(players, nextCost + misfitCost + laterOmissionCosts[index]!);
-      } else if (entry.deeperCount === 0 || entry.deeperCount + freeSeatCount <= deeperLimit) {
-        extendGroup(players, nextCost, index + 1, deeperLimit - entry.deeperCount);
-      }
+      if (nextCost + penalty >= best.cost) continue;
+      if (freeSeatCount > 0) extendGroup(players, nextCost, index + 1, nextFrontCount);
+      else considerGroup(players, nextCost + penalty + laterOmissionCosts[index]!);
     }
   }
 
-  const promisedDeeperCount = sumBy(entries, (entry) => (entry.isPromised ? entry.deeperCount : 0));
-  extendGroup([], 0, 0, Math.max(MAX_DEEPER_COUNT, promisedDeeperCount));
+  extendGroup([], 0, 0, 0);
   return best.players;
 }
 

@@ -10,6 +10,8 @@ export const PENALTIES = {
   overdueSkip: 1e11,
   /** Breaking the mode's rule, per step of misfit. */
   misfit: 1e9,
+  /** Taking a third player from behind the top four. */
+  extraDeeper: 1e8,
   /** Passing a player over a second time where only the mode's rule may. */
   repeatedSkip: 1e7,
   /** Moving a latecomer up the queue. Having met nobody, they would otherwise always be chosen. */
@@ -34,16 +36,16 @@ export const COSTS = {
   /** Each earlier match of the same four. It outweighs the other preferences together. */
   repeatedFour: 1200,
   /** Each point of level between the teams. Half a point is worth just over one new face. */
-  gap: 82,
+  gap: 86,
   /** Added when the gap is over one point, which is worse than a repeated partner. */
   lopsided: 220,
 
   /** Each turn beyond the fewest on the shortlist. Raising it evens games but lowers variety. */
-  extraTurn: 160,
+  extraTurn: 240,
   /** Each game's length by which a player has waited less than the longest. It limits depth. */
   shorterWait: 30,
-  /** Passing over a player who is already overdue, times the excess squared. It caps waits. */
-  longWaitSkip: 400,
+  /** Passing over a player who has waited beyond their turn, times the excess squared. */
+  longWaitSkip: 320,
   /** A player whom "Up next" did not name. It settles near ties in favour of the forecast. */
   notForecast: 3,
   /** A player left at the front with too few of their tier, which leads to a merged match. */

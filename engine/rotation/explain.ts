@@ -59,7 +59,7 @@ export function explainCard(match: BoardMatch, mode: Mode, getName: GetName): st
   if (selection.reason === "queueOrder") {
     return "These four are first in line: longest wait, then fewest games.";
   }
-  const skippedNames = listNames(selection.skippedIds, getName) || "players who had just come off";
+  const skippedNames = listNames(selection.skippedIds, getName);
   return `These four go ahead of ${skippedNames} this time, ${describePurpose(selection, mode)}.`;
 }
 

@@ -13,6 +13,8 @@ export interface ModeRules {
   fallback: Selection["fallback"];
   /** A player whom this many cards have passed over plays next, even if that breaks the mode. */
   skipLimit: number;
+  /** How many may come from behind the top four, if that is the only way to a proper match. */
+  maxDeeperCount: number;
   /** Multiplies the cost of extra turns. A rule on who plays whom skews them, so it is higher. */
   turnWeight: number;
   /** Players of one category can replace each other without changing the misfit. */
@@ -22,6 +24,9 @@ export interface ModeRules {
   /** How many of each category, from the front of the queue, are considered for a card. */
   shortlistSize: number;
 }
+
+/** How many may come from behind the top four for variety, balance or a lock. */
+export const USUAL_MAX_DEEPER_COUNT = 2;
 
 const SEATS_PER_GENDER = 2;
 
@@ -43,6 +48,7 @@ const SMART_RULES: ModeRules = {
   isProperTeam: () => true,
   fallback: null,
   skipLimit: 1,
+  maxDeeperCount: USUAL_MAX_DEEPER_COUNT,
   turnWeight: 1,
   getCategory: () => "all",
   needsOneCategory: false,
@@ -57,7 +63,7 @@ export const MODE_RULES: Record<Mode, ModeRules> = {
     getMisfit: getGenderMisfit,
     isProperTeam: (first, second) => first.gender !== second.gender,
     fallback: "notMixed",
-    turnWeight: 3,
+    turnWeight: 2,
     getCategory: (player) => player.gender,
     shortlistSize: 6,
   },
@@ -66,7 +72,8 @@ export const MODE_RULES: Record<Mode, ModeRules> = {
     getMisfit: getTierSpan,
     fallback: "mergedTiers",
     skipLimit: 2,
-    turnWeight: 3,
+    maxDeeperCount: 3,
+    turnWeight: 2,
     getCategory: (player) => getTier(player.level),
     needsOneCategory: true,
     shortlistSize: 6,

@@ -11,8 +11,10 @@ import {
   type Traits,
   type Unit,
 } from "./candidates";
-import { MAX_DEEPER_COUNT } from "./choosePlayers";
 import type { Pool } from "./pool";
+
+/** In a small group, a player who never fits the mode would otherwise miss most of the games. */
+const MAX_TURN_DEFICIT = 2;
 
 /** Adds each of `units`, in order, that `isAllowed` accepts and that leaves a seat open. */
 function addUnits(
@@ -65,7 +67,7 @@ export function findCompletableGroup(pool: Pool, promisedIds: PlayerId[]): Candi
   const units = groupIntoUnits(pool.players);
   const waiting = units.flat();
   const front = waiting.slice(0, PLAYERS_PER_MATCH);
-  const minFrontCount = Math.max(1, front.length - MAX_DEEPER_COUNT);
+  const minFrontCount = Math.max(1, front.length - pool.rules.maxDeeperCount);
   const isCompletable = (named: Candidate[]) =>
     pool.rules.getMisfit(named) === 0 &&
     pool
@@ -86,6 +88,18 @@ export function findCompletableGroup(pool: Pool, promisedIds: PlayerId[]): Candi
   return [];
 }
 
+/** Whether to name nobody, so that the next finishers can stay on as a proper four. */
+function canWaitAnotherGame(units: Unit[], pool: Pool, promisedIds: PlayerId[]): boolean {
+  const finishers = pool.getFinishers();
+  const mostTurns = Math.max(...finishers.flat().map((player) => player.turnCount));
+  const isFarBehind = ({ priority }: Candidate) =>
+    mostTurns - priority.turnCount > MAX_TURN_DEFICIT;
+  return (
+    finishers.some((group) => canComplete([], group, pool)) &&
+    !units.some((unit) => isBoundToPlay(unit, pool, promisedIds) || unit.some(isFarBehind))
+  );
+}
+
 /** Whom a card names when fewer than four are waiting. */
 export function nameWaitingPlayers(pool: Pool, promisedIds: PlayerId[]): Candidate[] {
   const { getMisfit, fallback } = pool.rules;
@@ -93,9 +107,7 @@ export function nameWaitingPlayers(pool: Pool, promisedIds: PlayerId[]): Candida
   if (fallback) {
     const named = findCompletableGroup(pool, promisedIds);
     if (named.length > 0) return named;
-    // Naming anyone would force a fallback where the finishers can make a proper four themselves.
-    const hasProperCourt = pool.getFinishers().some((group) => canComplete([], group, pool));
-    if (hasProperCourt && !units.some((unit) => isBoundToPlay(unit, pool, promisedIds))) return [];
+    if (canWaitAnotherGame(units, pool, promisedIds)) return [];
   }
   const [promisedUnits, otherUnits] = partition(units, ([{ id }]) => promisedIds.includes(id));
   const named = addUnits(

@@ -10,10 +10,13 @@ import once from "lodash/once";
 import sortBy from "lodash/sortBy";
 import { buildCandidates, getTraits, type Candidate, type Traits } from "./candidates";
 import { MODE_RULES, type ModeRules } from "./modeRules";
+import { getPriority } from "./priority";
 
 /** A player on court who will rejoin the queue. */
 interface Finisher extends Traits {
   isLocked: boolean;
+  /** Includes the match in play. */
+  turnCount: number;
 }
 
 /** What a card is built from. */
@@ -43,7 +46,11 @@ function listFinishers(state: SessionState, starts: Teams[], context: EngineCont
     (match) => match.startStamp,
     (match) => min(match.playerIds),
   ).map(({ playerIds }) =>
-    playerIds.map((id) => ({ ...getTraits(id, context), isLocked: partners.has(id) })),
+    playerIds.map((id) => ({
+      ...getTraits(id, context),
+      isLocked: partners.has(id),
+      turnCount: getPriority(state, id).turnCount + 1,
+    })),
   );
 }
 

@@ -24,7 +24,7 @@ export interface Priority {
   lastTurn: Match | null;
 }
 
-export interface QueueStanding {
+interface QueueStanding {
   /** Matches with a counted result. */
   gamesPlayed: number;
   gamesWaited: number;

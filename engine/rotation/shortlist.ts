@@ -49,11 +49,11 @@ function hasBeenWaiting({ priority }: Candidate): boolean {
   return priority.gamesWaited > 0 || !priority.lastTurn;
 }
 
-/** Whether choosing `player` would give a latecomer an early first game, or a catch-up game. */
-function isLatecomerJump(player: Candidate, front: Candidate[]): boolean {
-  if (!player.isLatecomer || front.includes(player)) return false;
-  const { lastTurn, turnCount } = player.priority;
-  return !lastTurn || front.every((other) => other.priority.turnCount < turnCount);
+/** Whether replacing one of `rivals` would give a latecomer an early first game or a catch-up. */
+function isLatecomerJump({ isLatecomer, priority }: Candidate, rivals: Candidate[]): boolean {
+  if (!isLatecomer) return false;
+  if (!priority.lastTurn) return rivals.some(hasBeenWaiting);
+  return rivals.every((rival) => rival.priority.turnCount < priority.turnCount);
 }
 
 function getSkipCost({ skipCount, priority }: Candidate, pool: Pool): number {
@@ -71,6 +71,7 @@ export function buildShortlist(pool: Pool, request: ChoiceRequest): ShortlistEnt
   const units = selectUnits(pool, promisedIds);
   const players = units.flat();
   const front = players.slice(0, seatCount);
+  const replaceable = front.filter(({ id }) => !promisedIds.includes(id));
   const fewestTurns = Math.min(...players.map((player) => player.priority.turnCount));
   const longestWait = Math.max(...players.map((player) => player.priority.gamesWaited));
 
@@ -81,14 +82,16 @@ export function buildShortlist(pool: Pool, request: ChoiceRequest): ShortlistEnt
       COSTS.extraTurn * pool.rules.turnWeight * extraTurnCount +
       COSTS.shorterWait * shortfallInGames +
       (forecastIds.length === 0 || forecastIds.includes(player.id) ? 0 : COSTS.notForecast) +
-      (isLatecomerJump(player, front) ? PENALTIES.latecomerJump : 0)
+      (!front.includes(player) && isLatecomerJump(player, replaceable)
+        ? PENALTIES.latecomerJump
+        : 0)
     );
   }
 
   return units.map((unit) => {
     const isPromised = unit.some(({ id }) => promisedIds.includes(id));
     const deeperCount = unit.filter((player) => !front.includes(player)).length;
-    const isDue = deeperCount < unit.length && unit.every(hasBeenWaiting);
+    const isDue = deeperCount < unit.length;
     const skipCost = isDue ? sumBy(unit, (player) => getSkipCost(player, pool)) : 0;
     return {
       unit,

@@ -2,7 +2,7 @@ import type { Candidate, Four, Pair } from "./candidates";
 import { getEncounter } from "./encounters";
 import type { ModeRules } from "./modeRules";
 
-export interface Split {
+interface Split {
   teamA: Pair;
   teamB: Pair;
   /** The difference between the teams' summed levels. */

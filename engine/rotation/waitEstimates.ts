@@ -1,5 +1,6 @@
 import clamp from "lodash/clamp";
 import sortBy from "lodash/sortBy";
+import times from "lodash/times";
 
 import { getPlayerIds, PLAYERS_PER_MATCH } from "@/engine/records/match";
 import type { BoardCourt, BoardMatch } from "@/types/board";
@@ -8,7 +9,7 @@ import type { PlayerId, Timestamp } from "@/types/records";
 import { formatMinutes, MINUTE_MS } from "@/utils/time";
 
 /** Only what a spectator can read, so every screen shows the same estimates. */
-export interface WaitSource extends Pick<QueueDigest, "waitingIds" | "typicalGameMs"> {
+interface WaitSource extends Pick<QueueDigest, "waitingIds" | "typicalGameMs"> {
   courts: BoardCourt[];
   /** Queued and on-court matches. */
   matches: BoardMatch[];
@@ -23,11 +24,9 @@ export interface WaitEstimate {
   waitMs: number | null;
 }
 
-/**
- * The time until each court in play is free, shortest first. An empty court is not counted: if the
- * waiting players could use it, they would be on it.
- */
-function getCourtWaits({ courts, matches, typicalGameMs }: WaitSource, now: Timestamp): number[] {
+/** The time until each court takes its next match, shortest first. */
+function getCourtWaits(source: WaitSource, now: Timestamp): number[] {
+  const { courts, matches, typicalGameMs, waitingIds } = source;
   const activeCourts = courts.filter(({ status }) => status === "open" || status === "held");
   const remainingTimes = matches.flatMap(({ placement: { state, courtId, startedAt, endsAt } }) => {
     if (state !== "onCourt" || startedAt === null) return [];
@@ -35,7 +34,11 @@ function getCourtWaits({ courts, matches, typicalGameMs }: WaitSource, now: Time
     const expectedEnd = Math.min(startedAt + typicalGameMs, endsAt ?? Infinity);
     return [clamp(expectedEnd - now, 0, typicalGameMs)];
   });
-  return sortBy(remainingTimes);
+  if (remainingTimes.length === 0) return [];
+  // A court that is empty while four wait is held for the next finish, or for the next round.
+  const heldCount =
+    waitingIds.length >= PLAYERS_PER_MATCH ? activeCourts.length - remainingTimes.length : 0;
+  return sortBy([...remainingTimes, ...times(heldCount, () => Math.min(...remainingTimes))]);
 }
 
 /** The index of the match that each waiting player is expected to be in. */

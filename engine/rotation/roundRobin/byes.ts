@@ -5,13 +5,13 @@ import type { PlayerId, Stamp } from "@/types/records";
 
 import { PLAYERS_PER_TEAM, type Candidate, type Unit } from "../candidates";
 
-export interface ByeCriteria {
+interface ByeCriteria {
   round: number;
   /** The stamp at which the round's first match started, if one has. */
   roundStartStamp: Stamp | undefined;
   promisedIds: PlayerId[];
-  /** The players whom the fixed schedule gives a partner in this round. */
-  scheduledIds: PlayerId[];
+  /** Breaks ties between players who are equally due a bye. */
+  isPreferredBye: (player: Candidate) => boolean;
 }
 
 function countRoundsSinceBye({ matches }: Candidate, round: number): number {
@@ -30,7 +30,7 @@ function hasJoinedAfter({ priority }: Candidate, stamp: Stamp | undefined): bool
  * among equals a bye goes to the back of the queue.
  */
 export function removeByes(units: Unit[], criteria: ByeCriteria): Unit[] {
-  const { round, roundStartStamp, promisedIds, scheduledIds } = criteria;
+  const { round, roundStartStamp, promisedIds, isPreferredBye } = criteria;
   let byeCount = units.flat().length % PLAYERS_PER_MATCH;
   if (byeCount === 0) return units;
   const byeOrder = sortBy(
@@ -38,7 +38,7 @@ export function removeByes(units: Unit[], criteria: ByeCriteria): Unit[] {
     (unit) => hasJoinedAfter(unit[0], roundStartStamp),
     (unit) => countRoundsSinceBye(unit[0], round),
     (unit) => unit[0].matches.length,
-    (unit) => !scheduledIds.includes(unit[0].id),
+    (unit) => isPreferredBye(unit[0]),
   ).reverse();
   // An odd number of promised players needs one more single to play.
   const needsSingle = promisedIds.length % PLAYERS_PER_TEAM !== 0;

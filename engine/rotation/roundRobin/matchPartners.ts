@@ -8,7 +8,7 @@ interface Pairing {
 }
 
 /** The cost of making two players partners. */
-export type PairCost = (first: Candidate, second: Candidate) => number;
+type PairCost = (first: Candidate, second: Candidate) => number;
 
 /**
  * Bounds the backtracking after the first full pairing, so that a card is built within a frame.

@@ -1,5 +1,6 @@
 import difference from "lodash/difference";
 import min from "lodash/min";
+import minBy from "lodash/minBy";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 
@@ -12,7 +13,7 @@ import { createPairCost, matchPartners } from "./matchPartners";
 import type { Roster } from "./roster";
 import { getScheduledPairs } from "./schedule";
 
-export interface RoundRequest {
+interface RoundRequest {
   courtCount: number;
   /** The players whom "Up first" names. They get no bye. */
   promisedIds: PlayerId[];
@@ -21,16 +22,12 @@ export interface RoundRequest {
 }
 
 /** The matches of a round that are still to be dealt, as teams. */
-export interface RoundPlan {
+interface RoundPlan {
   round: number;
   pairs: Pair[];
 }
 
-/**
- * A fixed schedule is the only way to finish a full cycle without a repeat, but it makes players
- * wait for a partner who is on court. It is used when the cycle takes at most this many games a
- * court, which is over four hours. Larger groups are paired from the queue.
- */
+/** A cycle of more games a court than this takes over four hours, so no session completes it. */
 const MAX_SCHEDULED_GAMES_PER_COURT = 20;
 
 /** Bounds the search. Players further back are paired when a later card is built. */
@@ -51,9 +48,14 @@ function findOpenRound(players: Candidate[], promisedIds: PlayerId[]) {
   return isOpen ? { round, units } : { round: round + 1, units: groupIntoUnits(players) };
 }
 
+/**
+ * A fixed schedule is the only way to finish a cycle without a repeat, but it can make a player wait
+ * for a partner far behind in the queue. A large group with a queue is therefore given none.
+ */
 function getSchedule({ players }: Roster, round: number, courtCount: number): Pair[] {
   const cycleGameCount = (players.length * (players.length - 1)) / PLAYERS_PER_MATCH;
-  if (cycleGameCount > MAX_SCHEDULED_GAMES_PER_COURT * courtCount) return [];
+  const hasQueue = Math.floor(players.length / PLAYERS_PER_MATCH) > courtCount;
+  if (hasQueue && cycleGameCount > MAX_SCHEDULED_GAMES_PER_COURT * courtCount) return [];
   // Check-in order, unlike queue order, is the same in every round.
   const singles = sortBy(
     players.filter((player) => !player.partnerId),
@@ -78,26 +80,34 @@ export function planRound(roster: Roster, request: RoundRequest): RoundPlan {
   const { round, units } = findOpenRound(roster.players, promisedIds);
   const schedule = getSchedule(roster, round, courtCount);
   const roundMatches = roster.recentMatches.filter((match) => match.selection.round === round);
-  const playingUnits = removeByes(units, {
-    round,
-    roundStartStamp: min(roundMatches.map((match) => match.stamps.placement)),
-    promisedIds,
-    scheduledIds: getIds(schedule.flat()),
-  });
-
+  const roundStartStamp = min(roundMatches.map((match) => match.stamps.placement));
   const getPairCost = createPairCost(roster.players.filter((player) => !player.partnerId));
-  const pairSingles = (singles: Candidate[]) => {
+
+  function pairSingles(singles: Candidate[]): Pair[] {
     const scheduledPairs = schedule.filter(
       (pair) => pair.every((player) => singles.includes(player)) && getPairCost(...pair) === 0,
     );
     if (scheduledPairs.flat().length === singles.length) return scheduledPairs;
     return matchPartners(singles.slice(0, MAX_SEARCHED_PLAYER_COUNT), getPairCost);
-  };
-  const singles = playingUnits.filter((unit) => unit.length === 1).flat();
-  const grouped = shouldGroupPromised ? getPromisedGroup(singles, promisedIds) : [];
-  const lockedPairs = playingUnits.filter((unit) => unit.length === 2);
-  return {
-    round,
-    pairs: [...lockedPairs, ...pairSingles(grouped), ...pairSingles(difference(singles, grouped))],
-  };
+  }
+
+  function pairPlayers(isPreferredBye: (player: Candidate) => boolean) {
+    const playingUnits = removeByes(units, { round, roundStartStamp, promisedIds, isPreferredBye });
+    const singles = playingUnits.filter((unit) => unit.length === 1).flat();
+    const grouped = shouldGroupPromised ? getPromisedGroup(singles, promisedIds) : [];
+    const pairs = [...pairSingles(grouped), ...pairSingles(difference(singles, grouped))];
+    return {
+      pairs: [...playingUnits.filter((unit) => unit.length === 2), ...pairs],
+      repeatedPairs: pairs.filter((pair) => getPairCost(...pair) > 0),
+    };
+  }
+
+  const scheduledPlayers = new Set(schedule.flat());
+  const pairing = pairPlayers((player) => !scheduledPlayers.has(player));
+  // Where byes are tied, giving one to either player of a repeated pair may avoid the repeat.
+  const alternatives = (pairing.repeatedPairs[0] ?? []).map((repeater) =>
+    pairPlayers((player) => player === repeater),
+  );
+  const { pairs } = minBy([pairing, ...alternatives], (other) => other.repeatedPairs.length)!;
+  return { round, pairs };
 }

@@ -68,6 +68,16 @@ describe("skill-separated", () => {
     expect(listIds(driver.getCourtMatch(2))).toBe("high1 high2 high3 high4");
   });
 
+  test("three come from deeper when that is the only way to avoid a merge", () => {
+    const match = startSession("skill", "low1 high1 high2 mid1 mid2 mid3 mid4").getCourtMatch();
+    expect(listIds(match)).toBe("mid1 mid2 mid3 mid4");
+  });
+
+  test("a tier that needs two from deeper goes before one that needs three", () => {
+    const driver = startSession("skill", "mid1 low1 high1 high2 mid2 mid3 mid4 high3 high4");
+    expect(listIds(driver.getCourtMatch())).toBe("high1 high2 high3 high4");
+  });
+
   test("two adjacent tiers merge when none has four", () => {
     const match = startSession("skill", "high1 low1 low2 mid1 mid2").getCourtMatch();
     expect(listIds(match)).toBe("low1 low2 mid1 mid2");

@@ -51,6 +51,14 @@ describe("wait estimates", () => {
     expect(listWaitMinutes(driver)).toEqual([0, 0, 12, 12]);
   });
 
+  test("the four from a held court all wait for the next finish", () => {
+    const driver = createSessionDriver({ players: 8, courts: 2 });
+    driver.advanceMinutes(12);
+    driver.runCommand("holdCourt", { courtId: "court-1" });
+    driver.finishCourt();
+    expect(listWaitMinutes(driver)).toEqual([0, 0, 0, 0]);
+  });
+
   test("a clock set back adds no more than one game", () => {
     const driver = createSessionDriver({ players: 5 });
     driver.advanceMinutes(-120);
