@@ -11,7 +11,8 @@ import { SearchField } from "@/components/ui/SearchField";
 import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { getDisplayNames } from "@/engine/roster/displayNames";
-import { getNameKey } from "@/engine/roster/nameKey";
+import { getCachedNameKey } from "@/engine/roster/nameKey";
+import { searchPlayers } from "@/engine/roster/playerSearch";
 import { useBackKey } from "@/hooks/useBackKey";
 import type { LiveBoard } from "@/types/liveLink";
 import type { PlayerId } from "@/types/records";
@@ -29,12 +30,7 @@ export function NamePicker({ sessionPlayers, watchedId, onChoose, onClose }: Nam
   const { colors } = useTheme();
   const [query, setQuery] = useState("");
   const names = getDisplayNames(sessionPlayers);
-  const players = sortBy(
-    Object.values(sessionPlayers).filter(({ name }) =>
-      getNameKey(name).includes(getNameKey(query)),
-    ),
-    ({ name }) => getNameKey(name),
-  );
+  const players = searchPlayers(sortBy(Object.values(sessionPlayers), getCachedNameKey), query);
   useBackKey(true, onClose);
 
   return (

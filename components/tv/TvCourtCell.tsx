@@ -8,7 +8,7 @@ import type { BoardCourt, BoardMatch } from "@/types/board";
 import type { CourtStatus, TeamSide } from "@/types/records";
 import type { PlayerNames } from "@/utils/playerNames";
 
-import { CELL_RESERVED_WIDTH_EM } from "./tvLayout";
+import { CELL_RESERVED_WIDTH_EM, fitFontSize } from "./tvLayout";
 import { getTvTextProps, TvNames, TvText } from "./TvText";
 
 const { colors, tones } = DARK_PALETTE;
@@ -40,7 +40,9 @@ export const TvCourtCell = memo(function TvCourtCell({
   fontSize,
 }: TvCourtCellProps) {
   const isTimeUp = useIsTimeUp(match?.placement);
+  const textWidth = width - fontSize * CELL_RESERVED_WIDTH_EM;
   const headerFontSize = fontSize * 0.88;
+  const labelFontSize = fitFontSize(court.label, headerFontSize, textWidth);
   const paddingHorizontal = fontSize * 0.35;
   const headerColors = isTimeUp
     ? { fill: colors.danger, label: FIXED_COLORS.ink, clock: FIXED_COLORS.ink }
@@ -63,7 +65,7 @@ export const TvCourtCell = memo(function TvCourtCell({
           },
         ]}
       >
-        <TvText fontSize={headerFontSize} color={headerColors.label} style={styles.label}>
+        <TvText fontSize={labelFontSize} color={headerColors.label} style={styles.label}>
           {court.label}
         </TvText>
         {match && (
@@ -89,7 +91,7 @@ export const TvCourtCell = memo(function TvCourtCell({
               playerIds={match[`team${side}`]}
               names={names}
               fontSize={fontSize}
-              width={width - fontSize * CELL_RESERVED_WIDTH_EM}
+              width={textWidth}
             />
             <TvText
               testID="live-score"

@@ -18,9 +18,9 @@ export interface CourtGrid {
 /** The view is designed at this size and scaled whole, because a mirrored phone fills the TV too. */
 const REFERENCE_SIZE: Size = { width: 1920, height: 1080 };
 
-const MAX_FONT_SIZE = 104;
+const MAX_FONT_SIZE = 96;
 /** The mean advance of a bold system-font character, in em. */
-const CHARACTER_WIDTH_EM = 0.54;
+const CHARACTER_WIDTH_EM = 0.58;
 const MIN_NAME_SCALE = 0.65;
 
 /** A header line and four names. */

@@ -36,7 +36,8 @@ export async function startSharedSession({
   courtCount,
   settings,
 }: SharedSessionSetup) {
-  const device = await createEmulatorDevice(await createAccount(plan));
+  const account = await createAccount(plan);
+  const device = await createEmulatorDevice(account);
   const { dispatch, getState } = device.store;
   const firebase = wrapClient(device.client);
   const sessionId = dispatch(
@@ -71,11 +72,13 @@ export async function startSharedSession({
   );
   dispatchCommand({ type: "setAttendance", playerIds, status: "checkedIn" });
   dispatchCommand({ type: "startPlay" });
+  if (plan === "pro") await device.waitUntilSynced();
   await dispatch(shareLink(firebase, sessionId));
   await device.waitUntil(() => getSessionState().cloud.cursor > 0);
 
   return {
     ...device,
+    account,
     playerIds,
     shareCode: getSessionState().session.shareCode,
     getSessionState,

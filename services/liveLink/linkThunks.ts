@@ -40,7 +40,12 @@ function requestLink(firebase: FirebaseConnection, sessionId: SessionId): AppThu
     const shareCode = selectSession(getState(), sessionId)?.session.shareCode;
     if (shareCode === undefined) return;
     const client = await firebase.getOrganizerClient();
-    const { sharedUntil } = await client.callFunction("shareSession", { sessionId, shareCode });
+    const sendRequest = () => client.callFunction("shareSession", { sessionId, shareCode });
+    // The server's transaction can lose to a push of the same session. The request is idempotent.
+    const { sharedUntil } = await sendRequest().catch((error: unknown) => {
+      if (getErrorCode(error) !== "internal") throw error;
+      return sendRequest();
+    });
     dispatch(saveSharedUntil(ownerKey, sessionId, sharedUntil));
   };
 }

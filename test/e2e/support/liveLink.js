@@ -7,6 +7,7 @@ export const test = base.extend({
    * Shares a first come first off session from an organizer who runs in the test process. By default
    * Ana to Dev are on Court 1, Eli to Hana on "Up first", Ivan to Lena on "Up next", and Milo waits.
    */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   shareSession: async ({}, provide) => {
     const organizers = [];
     await provide(async (setup) => {

@@ -51,6 +51,13 @@ describe("shareLink", () => {
     expect(organizer.callFunction.mock.lastCall[1].shareCode).toBe(organizer.getShareCode());
   });
 
+  test("retries once after a server fault", async () => {
+    const organizer = await createOrganizer();
+    organizer.callFunction.mockRejectedValueOnce(createFunctionError("internal"));
+    await organizer.shareLink();
+    expect(organizer.getSharedUntil()).not.toBeNull();
+  });
+
   test("leaves the session unshared after a network failure", async () => {
     const organizer = await createOrganizer();
     organizer.callFunction.mockRejectedValue(createFunctionError("internal"));
