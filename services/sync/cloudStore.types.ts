@@ -44,5 +44,6 @@ export interface CloudStore {
     cursor: number,
     observer: Omit<SnapshotObserver<SessionChanges>, "onDisconnect">,
   ): Unsubscribe;
+  /** Restarts the connection, which fails the reads in flight. */
   reconnect(): Promise<void>;
 }

@@ -9,21 +9,31 @@ import { preparePush } from "@/engine/sync/preparePush";
 import { markSessionUnsent } from "@/engine/sync/unsentRecords";
 import type { SessionId } from "@/types/records";
 
+import type { CloudStore } from "./cloudStore.types";
 import type { SyncContext } from "./syncContext.types";
 
 const MAX_PUSH_ATTEMPTS = 5;
+const HEAD_TIMEOUT_MS = 15_000;
+const CHANGES_TIMEOUT_MS = 90_000;
+
+/** A read on a half-open connection can hang for minutes. Reconnecting fails it, so it is retried. */
+function reconnectOnTimeout<T>(cloud: CloudStore, read: Promise<T>, timeoutMs: number): Promise<T> {
+  const timer = setTimeout(() => void cloud.reconnect(), timeoutMs);
+  return read.finally(() => clearTimeout(timer));
+}
 
 /** The head is read before the records, so the cursor never passes a record that was not seen. */
 async function pullSession({ local, cloud }: SyncContext, sessionId: SessionId): Promise<void> {
   const { cursor } = local.getCloudState(sessionId);
-  const revision = await cloud.readRevision(sessionId);
+  const revision = await reconnectOnTimeout(cloud, cloud.readRevision(sessionId), HEAD_TIMEOUT_MS);
   if (revision === cursor) return;
   if (revision < cursor) {
     local.updateSession(sessionId, markSessionUnsent);
     return;
   }
 
-  const changes = await cloud.readChanges(sessionId, cursor);
+  const read = cloud.readChanges(sessionId, cursor);
+  const changes = await reconnectOnTimeout(cloud, read, CHANGES_TIMEOUT_MS);
   const [newListing] = cursor === 0 ? decodeSessionListings([changes.session]) : [];
   const state = local.getSession(sessionId) ?? (newListing && createEmptySessionState(newListing));
   if (state) local.mergeSession(state, decodeSessionChanges(changes), { cursor: revision });

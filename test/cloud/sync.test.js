@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { randomLcg } from "d3-random";
 import range from "lodash/range";
 import { createAccount, setAccountPlan } from "@/dev/scripts/accounts";
@@ -5,6 +6,7 @@ import { createEmulatorDevice } from "@/dev/sync/emulatorDevice";
 import { RuleError } from "@/engine/RuleError";
 import { MODES } from "@/engine/session/settings";
 import { updateCloudState } from "@/engine/sync/mergeSession";
+import { createFirestoreCloudStore } from "@/services/sync/firestoreCloudStore";
 import { createPlayers, editPlayers } from "@/slices/playerThunks";
 import { updateSession } from "@/slices/sessionThunks";
 import { selectSyncStatus } from "@/slices/syncSlice";
@@ -23,11 +25,6 @@ async function connectDevice(account) {
 }
 
 afterEach(() => Promise.all(devices.splice(0).map((device) => device.stop())));
-
-async function waitForStatus(device) {
-  await device.waitUntil((state) => selectSyncStatus(state) !== "syncing");
-  return selectSyncStatus(device.getState());
-}
 
 function waitForResults(device, sessionId, resultCount) {
   return device.waitUntil(() => device.getSession(sessionId)?.pastMatches.length === resultCount);
@@ -48,7 +45,7 @@ test.each(MODES)(
       } catch (error) {
         if (!(error instanceof RuleError)) throw error;
       }
-      if (step % 6 === 0) expect(await waitForStatus(phone)).toBe("synced");
+      if (step % 6 === 0) await phone.waitUntilSynced();
     }
     const tablet = await connectDevice(account);
     await tablet.waitUntilSynced();
@@ -98,9 +95,11 @@ test("simultaneous edits of one saved player merge per field", async () => {
 test("a first push of more than 100 records stays within the rules' lookup limit", async () => {
   const phone = await connectDevice(await createAccount("pro"));
 
-  phone.startSession({ players: 100, courts: 20 });
+  const sessionId = phone.startSession({ players: 100, courts: 20 });
+  await phone.waitUntilSynced();
 
-  expect(await waitForStatus(phone)).toBe("synced");
+  const sessionPlayers = await firestore.collection(`sessions/${sessionId}/sessionPlayers`).get();
+  expect(sessionPlayers.docs.map((player) => player.get("revision"))).toEqual(Array(100).fill(1));
 });
 
 test("a free account pushes a session once it is shared, and keeps the link", async () => {
@@ -111,8 +110,8 @@ test("a free account pushes a session once it is shared, and keeps the link", as
 
   const link = await phone.client.callFunction("shareSession", { sessionId, shareCode });
   phone.dispatch(updateSession(account.uid, sessionId, (state) => updateCloudState(state, link)));
+  await phone.waitUntilSynced();
 
-  expect(await waitForStatus(phone)).toBe("synced");
   expect(await readDocument(`sessions/${sessionId}`)).toMatchObject({ revision: 1, ...link });
 });
 
@@ -124,7 +123,7 @@ test("a plan that expires on the server pauses sync until it is renewed", async 
 
   await setAccountPlan(account.uid, "expired");
   const matchId = phone.finishMatch(sessionId);
-  expect(await waitForStatus(phone)).toBe("paused");
+  await phone.waitUntil((state) => selectSyncStatus(state) === "paused");
   await setAccountPlan(account.uid, "pro");
   await phone.waitUntilSynced();
 
@@ -144,4 +143,16 @@ test("a malformed document is left out of a session that is otherwise read whole
   await tablet.waitUntilSynced();
 
   expect(tablet.getSession(sessionId)).toEqual(expected);
+});
+
+test("reconnecting fails a read in flight", async () => {
+  const account = await createAccount("free");
+  const cloud = createFirestoreCloudStore((await connectDevice(account)).client, account.uid);
+
+  const [read] = await Promise.allSettled([
+    cloud.readRevision("missing"),
+    setImmediate().then(cloud.reconnect),
+  ]);
+
+  expect(read.reason).toMatchObject({ code: "unavailable" });
 });

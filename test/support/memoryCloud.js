@@ -87,6 +87,11 @@ function createConnection(cloud) {
     });
   }
 
+  function failMessages() {
+    for (const message of messages) message.fail();
+    messages.clear();
+  }
+
   function addFeeds(newFeeds) {
     for (const feed of newFeeds) feeds.add(feed);
     return () => newFeeds.forEach((feed) => feeds.delete(feed));
@@ -132,9 +137,7 @@ function createConnection(cloud) {
     /** Going offline fails every request in flight, including those the cloud has executed. */
     setOnline(value) {
       isOnline = value;
-      if (isOnline) return;
-      for (const message of messages) message.fail();
-      messages.clear();
+      if (!isOnline) failMessages();
     },
     failListeners() {
       for (const feed of feeds) feed.observer.onError();
@@ -147,7 +150,7 @@ function createConnection(cloud) {
       watchAccount: (...args) => addFeeds([createAccountFeed(...args)]),
       watchSession: (sessionId, cursor, observer) =>
         addFeeds(COLLECTIONS.map((name) => createRecordFeed(sessionId, name, cursor, observer))),
-      reconnect: async () => {},
+      reconnect: async () => failMessages(),
     },
   };
 }

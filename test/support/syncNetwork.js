@@ -84,6 +84,7 @@ export function createSyncNetwork() {
     async reconnect(...orderedDevices) {
       for (const device of orderedDevices) {
         device.setOnline(true);
+        await network.deliverAll();
         await network.advanceTime(30_000);
         await network.deliverAll();
       }

@@ -1,7 +1,7 @@
 import { getFinishedMatches, getUndoableMatch } from "@/engine/records/history";
 import { getQueueStanding } from "@/engine/rotation/priority";
 import { getLockedPartners } from "@/engine/session/partnerLocks";
-import { getAvailableIds, getMatchesOnCourt, getUpFirstMatch } from "@/engine/session/queue";
+import { getAvailableIds, getUpFirstMatch } from "@/engine/session/queue";
 import { deletePlayer, editPlayers } from "@/slices/playerThunks";
 import { selectPlayers } from "@/slices/workspaceSelectors";
 import { createOfflinePair } from "../../support/offlinePair";

@@ -124,6 +124,22 @@ describe("pushing", () => {
     expect(countResults(ben)).toBe(HISTORY_BATCH_SIZE + 20);
   });
 
+  test("a pull that never answers does not hold up the push behind it", async () => {
+    setForeground(ana, false);
+    ben.finishMatch(sessionId);
+    await network.deliverAll();
+    ana.runCommand(sessionId, "addCourt");
+    for (const kind of ["push", "pushReply"]) await ana.deliver(kind);
+    const [stalledRead] = ana.connection.getDeliveries();
+
+    await network.advanceTime(15_000);
+    expect(ana.connection.getDeliveries()).not.toContain(stalledRead);
+    await network.advanceTime(1000);
+    await network.deliverAll();
+
+    expect(Object.keys(ben.getSession(sessionId).courts)).toHaveLength(2);
+  });
+
   test("a wrong offline report does not block a push", async () => {
     ana.sync.setNetworkState({ isConnected: false, isForeground: true });
 
