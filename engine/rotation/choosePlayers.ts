@@ -47,7 +47,7 @@ function findCheapestGroup(entries: ShortlistEntry[], pool: Pool, request: Choic
   function getRulePenalty(players: Candidate[], deeperCount: number): number {
     const misfit = rules.getMisfit(players);
     if (deeperCount <= usualDeeperCount) return PENALTIES.misfit * misfit;
-    return misfit === 0 ? PENALTIES.extraDeeper : Infinity;
+    return misfit === 0 ? PENALTIES.extraDeeper : PENALTIES.extraDeeperMisfit;
   }
 
   function extendGroup(group: Candidate[], cost: number, startIndex: number, frontCount: number) {

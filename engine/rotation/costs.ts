@@ -6,11 +6,13 @@
 export const PENALTIES = {
   /** Leaving out a player whom "Up first" named. */
   brokenPromise: 1e14,
+  /** Taking a third player from behind the top four for a match that is still not proper. */
+  extraDeeperMisfit: 1e13,
   /** Passing over a player who has reached the mode's `skipLimit`, per earlier skip. */
   overdueSkip: 1e11,
   /** Breaking the mode's rule, per step of misfit. */
   misfit: 1e9,
-  /** Taking a third player from behind the top four. */
+  /** Taking a third player from behind the top four to make a proper match. */
   extraDeeper: 1e8,
   /** Passing a player over a second time where only the mode's rule may. */
   repeatedSkip: 1e7,

@@ -1,7 +1,7 @@
 import type { PlayerId, Teams } from "@/types/records";
 
 /** What one player has shared with another in this session. */
-export interface Encounter {
+interface Encounter {
   /** Matches on the same court, as partners or opponents. */
   matchCount: number;
   partnerCount: number;

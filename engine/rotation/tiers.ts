@@ -1,6 +1,6 @@
 export const TIERS = ["low", "mid", "high"] as const;
 
-export type Tier = (typeof TIERS)[number];
+type Tier = (typeof TIERS)[number];
 
 const MID_TIER_MIN_LEVEL = 3;
 const HIGH_TIER_MIN_LEVEL = 4;

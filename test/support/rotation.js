@@ -2,7 +2,7 @@ import { getPlayerIds } from "@/engine/records/match";
 import { getMatchesOnCourt } from "@/engine/session/queue";
 import minBy from "lodash/minBy";
 
-export function getTeamKey(team) {
+function getTeamKey(team) {
   return [...team].sort().join("+");
 }
 

@@ -46,6 +46,24 @@ test("Up first leaves no single seat for a court of two pairs to fill", () => {
   expect(getSortedPlayerIds(driver.getCard("upFirst"))).toEqual(["p05", "p06"]);
 });
 
+test("three named players start even if only a deep player of another tier can join them", () => {
+  const describePlayers = (ids, skill) => ids.split(" ").map((id) => `${id} ${skill}`);
+  const driver = startWithLocks(["l1+h5", "l2+h6"], {
+    mode: "skill",
+    courts: 2,
+    players: [
+      ...describePlayers("h1 h2 h3 h4", 4.5),
+      ...describePlayers("m1 m2 m3 m4 m5", 3.5),
+      ...describePlayers("l1 l2", 2),
+      ...describePlayers("h5 h6", 4.5),
+      ...describePlayers("m6 m7", 3.5),
+    ],
+  });
+  expect(getSortedPlayerIds(driver.getCard("upFirst"))).toEqual(["m5", "m6", "m7"]);
+  driver.finishCourt(1);
+  expect(getSortedPlayerIds(driver.getCourtMatch(1))).toEqual(["h1", "m5", "m6", "m7"]);
+});
+
 test("the only single among pairs is reported until another single arrives", () => {
   const driver = startWithLocks(["p01+p02", "p03+p04"], { players: 5 });
   expect(findUnmatchablePlayers(driver.state)).toEqual(["p05"]);
