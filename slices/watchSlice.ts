@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { PlayerId } from "@/types/records";
 
 /** A spectator's "That's me" choice for one live link. */
-export interface OnDeckWatch {
+interface OnDeckWatch {
   shareCode: string;
   playerId: PlayerId;
   /** The turn of the latest on-deck alert. It is persisted so that a reload does not repeat it. */

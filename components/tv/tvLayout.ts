@@ -8,7 +8,7 @@ interface Size {
   height: number;
 }
 
-export interface CourtGrid {
+interface CourtGrid {
   columnCount: number;
   cell: Size;
   /** The size of a player's name. Everything in a cell is a multiple of it. */

@@ -13,7 +13,7 @@ const RENEWAL_MARGIN_MS = 5 * MINUTE_MS;
 const MIN_RENEWAL_DELAY_MS = 5 * MINUTE_MS;
 const MAX_RENEWAL_DELAY_MS = 90 * MINUTE_MS;
 
-export interface SpectatorState {
+interface SpectatorState {
   status: ConnectionStatus;
   /** The latest board. It is kept through a disconnection. */
   board: LiveBoard | null;
