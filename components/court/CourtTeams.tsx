@@ -28,6 +28,8 @@ export function CourtTeams({ match, onScoreAdjust, ...playerProps }: CourtTeamsP
         testID="live-score"
         aria-live={onScoreAdjust && "polite"}
         variant="score"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         isCentered
         style={styles.score}
       >

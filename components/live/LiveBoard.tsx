@@ -4,7 +4,6 @@ import { memo, useCallback, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/context/ThemeContext";
-import { getQueueCards } from "@/engine/session/queue";
 import { useClockSelector } from "@/hooks/useClockSelector";
 import { useCommand } from "@/hooks/useCommand";
 import { useCooldown } from "@/hooks/useCooldown";
@@ -52,7 +51,7 @@ export const LiveBoard = memo(function LiveBoard({ onOpenSheet }: { onOpenSheet:
     [runCommand, runWithCooldown],
   );
 
-  const { pinned, others } = getQueueEntries(getQueueCards(state));
+  const { pinned, others } = getQueueEntries(state);
   const courtItems = getCourtItems(state, plan, columnCount);
   const laterItems = createSection("Also in the queue", getCardItems(others));
   const playerItems = getPlayerItems(state, plan, now);

@@ -1,4 +1,6 @@
 import chunk from "lodash/chunk";
+import compact from "lodash/compact";
+import difference from "lodash/difference";
 import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
@@ -7,7 +9,7 @@ import { getQueueDigest } from "@/engine/rotation/queueDigest";
 import { estimateWaits, type WaitEstimate } from "@/engine/rotation/waitEstimates";
 import { isHoldWaiting } from "@/engine/session/courtHolds";
 import { getUsableCourts, getVisibleCourts } from "@/engine/session/courts";
-import { getAvailableIds, getMatchesOnCourt } from "@/engine/session/queue";
+import { getAvailableIds, getMatchesOnCourt, getQueueCards } from "@/engine/session/queue";
 import type { QueueCard, QueueSlot } from "@/types/board";
 import type { Court, Match, MatchId, PlayerId, Timestamp } from "@/types/records";
 import type { Plan, SessionState } from "@/types/session";
@@ -79,20 +81,18 @@ export function getCourtItems(state: SessionState, plan: Plan, columnCount: numb
 }
 
 /** Splits the queue into the entries that stay in view and the rest. */
-export function getQueueEntries(cards: QueueCard[]): {
-  pinned: QueueEntry[];
-  others: QueueEntry[];
-} {
-  const returnedCard = cards.find(
-    ({ slot, match }) => slot === "blocked" && match.placement.isReturned,
-  );
-  const pinned = (["upFirst", "upNext"] as const).map((slot): QueueEntry => ({
-    slot,
-    card: cards.find((card) => card.slot === slot),
-  }));
-  if (returnedCard) pinned.unshift({ slot: "blocked", card: returnedCard });
-  const otherCards = cards.filter((card) => !pinned.some((entry) => entry.card === card));
-  return { pinned, others: otherCards.map((card) => ({ slot: card.slot, card })) };
+export function getQueueEntries(state: SessionState): Record<"pinned" | "others", QueueEntry[]> {
+  const entries = getQueueCards(state).map((card): QueueEntry => ({ slot: card.slot, card }));
+  const findSlotEntry = (slot: QueueSlot) =>
+    entries.find((entry) => entry.slot === slot) ??
+    // During last games the queue is empty even though people are waiting.
+    (state.session.isLastGames ? undefined : { slot, card: undefined });
+  const pinned = compact([
+    entries.find(({ slot, card }) => slot === "blocked" && card?.match.placement.isReturned),
+    findSlotEntry("upFirst"),
+    findSlotEntry("upNext"),
+  ]);
+  return { pinned, others: difference(entries, pinned) };
 }
 
 export function getCardItems(entries: QueueEntry[]): BoardItem[] {

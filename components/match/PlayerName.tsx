@@ -50,7 +50,7 @@ export function PlayerName({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexShrink: 1, maxWidth: "100%" },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, minWidth: 0 },
   discriminator: { flexShrink: 0 },
   // The large factor truncates the suffix before the prefix.
   suffix: { flexShrink: 10_000 },

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState, type Ref } from "react";
+import { useCallback, useImperativeHandle, useState, type Ref } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 
 import { Note } from "@/components/ui/Note";
@@ -68,8 +68,17 @@ export function ScoreForm({
   };
   useImperativeHandle(ref, () => ({ submitScore }));
 
+  const handleChipPress = useCallback(
+    (side: TeamSide, points: number) => {
+      playHaptic("selection");
+      setDraft((currentDraft) => applyScoreChip(currentDraft, side, points, rules));
+    },
+    [rules],
+  );
+
   const renderTeam = (playerIds: PlayerId[], side: TeamSide) => (
     <TeamScoreInput
+      side={side}
       playerIds={playerIds}
       names={names}
       text={draft[side]}
@@ -77,10 +86,7 @@ export function ScoreForm({
       targetScore={rules.targetScore}
       outcome={winner && (winner === side ? "won" : "lost")}
       onTextChange={(text) => setDraft({ ...draft, [side]: text })}
-      onChipPress={(points) => {
-        playHaptic("selection");
-        setDraft(applyScoreChip(draft, side, points, rules));
-      }}
+      onChipPress={handleChipPress}
     />
   );
 

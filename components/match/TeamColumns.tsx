@@ -6,6 +6,9 @@ import type { PlayerId, Teams, TeamSide } from "@/types/records";
 
 import { VsRule } from "./VsRule";
 
+// The narrowest window that fits two score steppers in one row.
+const MIN_SIDE_BY_SIDE_WIDTH = 350;
+
 interface TeamColumnsProps {
   teams: Teams;
   renderTeam: (playerIds: PlayerId[], side: TeamSide) => ReactNode;
@@ -13,9 +16,10 @@ interface TeamColumnsProps {
   ruleLeadLength?: number;
 }
 
-/** Lays out two teams on either side of the net. With large system text it stacks them. */
+/** Lays out two teams on either side of the net, or stacks them where that would not fit. */
 export function TeamColumns({ teams, renderTeam, ruleLeadLength }: TeamColumnsProps) {
-  const isSideBySide = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && fontScale <= MAX_COMPACT_FONT_SCALE;
 
   return (
     <View style={[styles.teams, isSideBySide && styles.row]}>

@@ -1,4 +1,5 @@
 import range from "lodash/range";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
@@ -9,12 +10,13 @@ import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from "@/constants/layout";
 import { TYPOGRAPHY } from "@/constants/typography";
 import { useTheme } from "@/context/ThemeContext";
 import { MAX_SCORE } from "@/engine/scoring/score";
-import type { PlayerId } from "@/types/records";
+import type { PlayerId, TeamSide } from "@/types/records";
 import { formatTeamName, getPlayerName, type PlayerNames } from "@/utils/playerNames";
 
 import { PlayerName } from "./PlayerName";
 
 interface TeamScoreInputProps {
+  side: TeamSide;
   playerIds: PlayerId[];
   names: PlayerNames;
   text: string;
@@ -24,11 +26,34 @@ interface TeamScoreInputProps {
   /** Null while the two scores are not a valid result. */
   outcome: "won" | "lost" | null;
   onTextChange: (text: string) => void;
-  onChipPress: (points: number) => void;
+  onChipPress: (side: TeamSide, points: number) => void;
 }
+
+interface ScoreChipProps extends Pick<TeamScoreInputProps, "side" | "points" | "onChipPress"> {
+  isSelected: boolean;
+}
+
+// A game to 21 has 44 chips, of which a tap changes at most four.
+const ScoreChip = memo(function ScoreChip({
+  side,
+  points,
+  isSelected,
+  onChipPress,
+}: ScoreChipProps) {
+  return (
+    <Chip
+      role="button"
+      label={String(points)}
+      isSelected={isSelected}
+      onPress={() => onChipPress(side, points)}
+      style={styles.chip}
+    />
+  );
+});
 
 /** One team's score, entered by chip, stepper or keypad. */
 export function TeamScoreInput({
+  side,
   playerIds,
   names,
   text,
@@ -79,13 +104,12 @@ export function TeamScoreInput({
       </Stepper>
       <View style={styles.chips}>
         {range(targetScore + 1).map((chipPoints) => (
-          <Chip
+          <ScoreChip
             key={chipPoints}
-            role="button"
-            label={String(chipPoints)}
+            side={side}
+            points={chipPoints}
             isSelected={chipPoints === points && (points > 0 || outcome !== null)}
-            onPress={() => onChipPress(chipPoints)}
-            style={styles.chip}
+            onChipPress={onChipPress}
           />
         ))}
       </View>
@@ -112,5 +136,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     rowGap: SPACING.xs,
   },
-  chip: { width: "31.8%", paddingHorizontal: 0 },
+  chip: { width: "31.8%", maxWidth: 68, paddingHorizontal: 0 },
 });

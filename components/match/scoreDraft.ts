@@ -3,7 +3,7 @@ import { getScoreError, getWinnerScore, type ScoreRules } from "@/engine/scoring
 import type { Score, TeamSide } from "@/types/records";
 
 /** Both scores as text, so that invalid input stays in its field. */
-export type ScoreDraft = Record<TeamSide, string>;
+type ScoreDraft = Record<TeamSide, string>;
 
 const parsePoints = (text: string) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN);
 

@@ -9,6 +9,8 @@ import { getMatchesOnCourt, getQueuedMatches } from "@/engine/session/queue";
 import { getSwapCandidates } from "@/engine/session/replacementCandidates";
 import { useLineupState } from "@/hooks/useLineupState";
 import { usePlayerNames } from "@/hooks/usePlayerNames";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectPlayers } from "@/slices/workspaceSelectors";
 import type { AttendanceStatus, Match, PlayerId } from "@/types/records";
 import { getPlayerName } from "@/utils/playerNames";
 
@@ -19,6 +21,7 @@ interface PlayerActionsSheetProps extends LiveSheetProps {
 export function PlayerActionsSheet({ playerId, onOpenSheet, onClose }: PlayerActionsSheetProps) {
   const state = useLineupState();
   const names = usePlayerNames();
+  const isDeleted = Boolean(useAppSelector(selectPlayers)[playerId]?.deletedAt);
   const runAndClose = useSheetCommand(onClose);
   const setStatus = (status: AttendanceStatus) =>
     runAndClose({ type: "setAttendance", playerIds: [playerId], status });
@@ -42,7 +45,7 @@ export function PlayerActionsSheet({ playerId, onOpenSheet, onClose }: PlayerAct
       subtitle={`${location} · ${gameCount} played`}
       onClose={onClose}
     >
-      {status !== "checkedIn" && (
+      {status !== "checkedIn" && !isDeleted && (
         <ActionRow
           icon="enter-outline"
           tone="green"

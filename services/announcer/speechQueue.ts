@@ -1,4 +1,4 @@
-export interface SpeechLine {
+interface SpeechLine {
   /** A line is ignored while another with the same key is queued or being spoken. */
   key: string;
   /** Called when the line reaches the front. Returning null drops the line as stale. */

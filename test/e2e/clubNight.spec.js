@@ -26,7 +26,8 @@ const SIGN_UP_LIST = [
 function installInputCounter() {
   window.inputCount = 0;
   for (const type of ["pointerdown", "keydown"]) {
-    window.addEventListener(type, () => (window.inputCount += 1), true);
+    // Playwright stops a click that it will retry at `window`, so `document` sees only real ones.
+    document.addEventListener(type, () => (window.inputCount += 1), true);
   }
 }
 

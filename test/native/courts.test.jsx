@@ -93,6 +93,17 @@ test("a score tap re-renders only its own court card", async () => {
   expect(renderedTexts).toEqual(["Court 2", "0:00", "Finish match", 1, "VS", 0]);
 });
 
+test("a finish re-renders no other court card", async () => {
+  await renderStoredSession({ players: 20, courts: 3 });
+  fireEvent.press(getCourt(2).getByRole("button", { name: "Finish match" }));
+  fireEvent.press((await screen.findAllByRole("button", { name: "7" }))[1]);
+  jest.clearAllMocks();
+
+  await pressButton("Save");
+
+  expect(MatchCard.mock.calls.map(([props]) => props.title)).toEqual(["Court 2"]);
+});
+
 test("a clock tick re-renders only the clocks", async () => {
   await renderStoredSession({ players: 20, courts: 3 });
   // The list mounts its rows over several frames, which end before the first tick.
