@@ -271,7 +271,7 @@ service cloud.firestore {
 
     function isValidPlacement(placement) {
       return placement.keys().hasOnly([
-          'state', 'courtId', 'queuePos', 'isReturned', 'startedAt', 'endsAt', 'trigger'
+          'state', 'courtId', 'queuePos', 'isReturned', 'startedAt', 'endsAt', 'startedByMatchId'
         ])
         && placement.state in ['queued', 'onCourt', 'calledOff', 'discarded']
         && isIdOrNull(placement.courtId)
@@ -279,22 +279,18 @@ service cloud.firestore {
         && placement.isReturned is bool
         && isNumberOrNull(placement.startedAt)
         && isNumberOrNull(placement.endsAt)
-        && (placement.trigger == null || isValidTrigger(placement.trigger));
-    }
-
-    function isValidTrigger(trigger) {
-      return trigger.keys().hasOnly(['matchId', 'calledIds', 'wasCourtHeld'])
-        && isId(trigger.matchId)
-        && isIdList(trigger.calledIds, 4)
-        && trigger.wasCourtHeld is bool;
+        && isIdOrNull(placement.startedByMatchId);
     }
 
     function isValidResult(result) {
-      return result.keys().hasOnly(['scoreA', 'scoreB', 'finishedAt', 'finishStamp', 'isStruck'])
+      return result.keys().hasOnly([
+          'scoreA', 'scoreB', 'finishedAt', 'finishStamp', 'isStruck', 'calledIds'
+        ])
         && isValidScore(result)
         && result.finishedAt is number
         && isId(result.finishStamp)
-        && result.isStruck is bool;
+        && result.isStruck is bool
+        && isIdList(result.calledIds, 4);
     }
 
     function isValidScore(score) {

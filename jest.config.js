@@ -12,6 +12,8 @@ const createNodeProject = (name) => ({
   ...shared,
   displayName: name,
   testEnvironment: "node",
+  // Looking a global up through Jest's sandbox is slow, and the seeded runs do it constantly.
+  sandboxInjectedGlobals: ["Math", "Object", "Array", "Map", "Set", "Symbol", "Number", "JSON"],
   testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
 });
 

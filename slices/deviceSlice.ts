@@ -22,9 +22,6 @@ export const deviceSlice = createSlice({
     deviceIdAssigned(state, action: PayloadAction<string>) {
       state.deviceId = action.payload;
     },
-    stampReceived(state, action: PayloadAction<Stamp>) {
-      raiseLastStamp(state, action.payload);
-    },
   },
   extraReducers: (builder) => {
     builder
@@ -33,4 +30,4 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { deviceIdAssigned, stampReceived } = deviceSlice.actions;
+export const { deviceIdAssigned } = deviceSlice.actions;

@@ -132,14 +132,6 @@ export interface Lineup extends Teams {
   selection: Selection;
 }
 
-/** The finish that started a match, with what Undo needs to restore the queue. */
-export interface StartTrigger {
-  matchId: MatchId;
-  /** The match's players whom "Up first" named before that finish. */
-  calledIds: PlayerId[];
-  wasCourtHeld: boolean;
-}
-
 export interface Placement {
   /** `calledOff` was ended with no result; `discarded` was rebuilt or replaced. */
   state: "queued" | "onCourt" | "calledOff" | "discarded";
@@ -150,7 +142,8 @@ export interface Placement {
   isReturned: boolean;
   startedAt: Timestamp | null;
   endsAt: Timestamp | null;
-  trigger: StartTrigger | null;
+  /** The match whose finish put this one on court. Undoing that finish takes this one back. */
+  startedByMatchId: MatchId | null;
 }
 
 export interface MatchResult extends Score {
@@ -159,6 +152,8 @@ export interface MatchResult extends Score {
   finishStamp: Stamp;
   /** Struck out: left out of standings and exports, but still a turn in the rotation. */
   isStruck: boolean;
+  /** The players whom "Up first" named before this finish, so that Undo can restore the card. */
+  calledIds: PlayerId[];
 }
 
 /** A match with a result is finished, whatever its placement says. Its teams never change. */

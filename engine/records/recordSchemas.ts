@@ -110,13 +110,17 @@ export const matchSchema = v.object({
     isReturned: v.boolean(),
     startedAt: v.nullable(timestamp),
     endsAt: v.nullable(timestamp),
-    trigger: v.nullable(
-      v.object({ matchId: id, calledIds: v.array(id), wasCourtHeld: v.boolean() }),
-    ),
+    startedByMatchId: v.nullable(id),
   }),
   startCount: count,
   liveScore: v.object(scoreEntries),
   result: v.nullable(
-    v.object({ ...scoreEntries, finishedAt: timestamp, finishStamp: stamp, isStruck: v.boolean() }),
+    v.object({
+      ...scoreEntries,
+      finishedAt: timestamp,
+      finishStamp: stamp,
+      isStruck: v.boolean(),
+      calledIds: v.array(id),
+    }),
   ),
 }) satisfies SchemaOf<Match>;

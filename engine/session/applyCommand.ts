@@ -28,7 +28,7 @@ import {
   startPlay,
   updateSettings,
 } from "./commands/sessionCommands";
-import { recordStartTriggers, undoMatch } from "./commands/undoMatch";
+import { markStartedMatches, undoMatch } from "./commands/undoMatch";
 import { settleSession } from "./settleSession";
 
 const HANDLERS: { [Type in CommandType]: CommandHandler<Type> } = {
@@ -90,6 +90,6 @@ export function applyCommand(
 
   const settledState = settleSession(nextState, context);
   return command.type === "finishMatch"
-    ? recordStartTriggers(state, settledState, command.matchId, context.stamp)
+    ? markStartedMatches(state, settledState, command.matchId, context.stamp)
     : settledState;
 }

@@ -1,5 +1,4 @@
-import { sha256 } from "@noble/hashes/sha2";
-import { bytesToHex } from "@noble/hashes/utils";
+import { sha256 } from "js-sha256";
 import { getChainMatches } from "@/engine/records/history";
 import { getChainId, isRotationCard } from "@/engine/records/match";
 import { createRecord, updateRecord } from "@/engine/records/writeRecord";
@@ -31,7 +30,7 @@ function createMatchId(state: SessionState, draft: MatchDraft): MatchId {
   const { teamA, teamB, fixture, originalId } = draft;
   const fixtureKey = fixture && [fixture.bracketId, fixture.round, fixture.teamIndexes];
   const content = JSON.stringify([state.session.id, teamA, teamB, fixtureKey, originalId]);
-  const hash = bytesToHex(sha256(content)).slice(0, HASH_LENGTH);
+  const hash = sha256(content).slice(0, HASH_LENGTH);
   let occurrence = 1;
   while (isMatchIdTaken(state, `${hash}-${occurrence}`)) occurrence += 1;
   return `${hash}-${occurrence}`;

@@ -8,9 +8,12 @@ import { getUsableCourts } from "./courts";
 import { getJustCalledMatches } from "./justCalledMatches";
 import { getAvailableIds, getMatchesOnCourt } from "./queue";
 
-function repeatsTriggerFour({ pastMatches }: SessionState, match: Match): boolean {
-  const trigger = pastMatches.findLast(({ id }) => id === match.placement.trigger?.matchId);
-  return trigger !== undefined && xor(getPlayerIds(trigger), getPlayerIds(match)).length === 0;
+function repeatsPreviousFour({ pastMatches }: SessionState, match: Match): boolean {
+  const previousMatch = pastMatches.findLast(({ id }) => id === match.placement.startedByMatchId);
+  return (
+    previousMatch !== undefined &&
+    xor(getPlayerIds(previousMatch), getPlayerIds(match)).length === 0
+  );
 }
 
 /**
@@ -36,9 +39,11 @@ export function getCourtsToHold(state: SessionState, plan: Plan, now: Timestamp)
   if (playingCourtIds.length < 2 || courts.some(({ status }) => status === "held")) return [];
   if (getAvailableIds(state).length > 0) return [];
 
-  const refills = getJustCalledMatches(state, now).filter(({ placement }) => placement.trigger);
+  const refills = getJustCalledMatches(state, now).filter(
+    ({ placement }) => placement.startedByMatchId !== null,
+  );
   // Any court may finish first, so all are held; the second finish releases them.
   if (refills.length === 0) return playingCourtIds;
   // A hold takes a refill back, which is wanted only where the same four went on again.
-  return getOpenCourtIds(refills.filter((match) => repeatsTriggerFour(state, match))).slice(0, 1);
+  return getOpenCourtIds(refills.filter((match) => repeatsPreviousFour(state, match))).slice(0, 1);
 }

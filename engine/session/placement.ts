@@ -12,7 +12,7 @@ const EMPTY_PLACEMENT: Omit<Placement, "state"> = {
   isReturned: false,
   startedAt: null,
   endsAt: null,
-  trigger: null,
+  startedByMatchId: null,
 };
 
 export function createQueuePlacement(queuePos: number): Placement {

@@ -21,12 +21,17 @@ export function discardRotationCards(state: SessionState, stamp: Stamp): Session
   return discardMatches(state, getRotationCards(state), stamp);
 }
 
-/** True when a player has had a turn since the card was dealt, which only a merge can cause. */
+/** True when a player has had a turn since the card was dealt, as after a merge. */
 function isCardStale(state: SessionState, card: Match): boolean {
   return getPlayerIds(card).some((playerId) => {
     const lastMatch = getPlayerMatches(state.pastMatches, playerId).at(-1);
     return lastMatch !== undefined && getEndStamp(lastMatch) > (card.stamps.placement ?? "");
   });
+}
+
+export function discardStaleCards(state: SessionState, stamp: Stamp): SessionState {
+  const staleCards = getRotationCards(state).filter((card) => isCardStale(state, card));
+  return discardMatches(state, staleCards, stamp);
 }
 
 /** The stored cards that can still be played as they stand. */
@@ -38,8 +43,7 @@ export function getValidCards(
   const playableCards = getRotationCards(state).filter(
     (card) =>
       getPlayerIds(card).every((playerId) => availableIds.includes(playerId)) &&
-      !hasSplitLock(card, partners) &&
-      !isCardStale(state, card),
+      !hasSplitLock(card, partners),
   );
   const [first = null, second = null] = difference(
     playableCards,

@@ -25,6 +25,7 @@ import { resolveConflicts } from "./resolveConflicts";
 import {
   buildRotationMatch,
   discardRotationCards,
+  discardStaleCards,
   getRotationCards,
   getValidCards,
   UP_FIRST_POSITION,
@@ -106,6 +107,7 @@ export function settleSession(state: SessionState, context: EngineContext): Sess
     return discardMatches(nextState, Object.values(nextState.liveMatches), context.stamp);
   }
   nextState = discardAbandonedMatches(nextState, context);
+  nextState = discardStaleCards(nextState, context.stamp);
   nextState = scheduleBracket(nextState, context);
   nextState = releaseIdleHolds(nextState, context);
   if (playStartedAt === null || isLastGames) return discardRotationCards(nextState, context.stamp);

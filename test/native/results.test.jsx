@@ -132,3 +132,10 @@ test("player records list each saved player", async () => {
   await renderWithResult(() => "players");
   expect(await screen.findAllByLabelText(/^p0\d, 1 session/, {}, LOAD_TIMEOUT)).toHaveLength(4);
 });
+
+test("Bracket Tools previews a draw and starts it", async () => {
+  await renderWithResult((sessionId) => `sessions/${sessionId}/bracket`);
+  await screen.findByText("Preview: 2 teams, 1 match", {}, LOAD_TIMEOUT);
+  await pressButton("Start bracket");
+  expect(await screen.findByLabelText("Final")).toHaveTextContent(/Court 1/);
+});

@@ -36,7 +36,7 @@ export function createDriverWithResults(descriptions, options) {
       originalId: null,
       placement,
       liveScore: { scoreA: 0, scoreB: 0 },
-      result: { ...score, finishedAt: now, finishStamp: stamp, isStruck: false },
+      result: { ...score, finishedAt: now, finishStamp: stamp, isStruck: false, calledIds: [] },
     };
     driver.state = putMatches(driver.state, [createRecord(`match-${index + 1}`, fields, stamp)]);
   });

@@ -115,7 +115,7 @@ export function getSortedPlayerIds(match) {
 
 /** Courts and cards as the organizer sees them, without scores or stamps. */
 export function describeBoard(state) {
-  const describeTeams = ({ teamA, teamB }) => `${teamA} vs ${teamB}`;
+  const describeTeams = ({ teamA, teamB }) => `${[...teamA].sort()} vs ${teamB}`;
   return {
     courts: getMatchesOnCourt(state)
       .map((match) => `${match.placement.courtId} ${describeTeams(match)}`)

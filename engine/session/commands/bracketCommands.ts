@@ -16,15 +16,12 @@ import { startPlay, updateSessionRecord } from "./sessionCommands";
 
 function updateTeams(
   state: SessionState,
-  teamIndexes: number[],
-  updateTeam: (team: BracketTeam) => BracketTeam,
+  updateTeam: (team: BracketTeam, teamIndex: number) => BracketTeam,
   stamp: Stamp,
 ): SessionState {
   const { bracket } = state.session;
   if (!bracket) throw new RuleError("notFound", "The bracket has been closed.");
-  const teams = bracket.teams.map((team, index) =>
-    teamIndexes.includes(index) ? updateTeam(team) : team,
-  );
+  const teams = bracket.teams.map(updateTeam);
   return updateSessionRecord(state, { bracket: { ...bracket, teams } }, stamp);
 }
 
@@ -50,12 +47,19 @@ export const startBracket: CommandHandler<"startBracket"> = (state, input, conte
 };
 
 export const withdrawTeam: CommandHandler<"withdrawTeam"> = (state, { teamIndex }, { stamp }) =>
-  updateTeams(state, [teamIndex], (team) => ({ ...team, isWithdrawn: true }), stamp);
+  updateTeams(
+    state,
+    (team, index) => (index === teamIndex ? { ...team, isWithdrawn: true } : team),
+    stamp,
+  );
 
 export const closeBracket: CommandHandler<"closeBracket"> = (state, _input, { stamp }) =>
   updateSessionRecord(state, { bracket: null }, stamp);
 
-/** A substitute stays on the team for its later bracket matches. */
+/**
+ * A substitute stays on the team for its later bracket matches. A team that the substitute played
+ * for earlier is withdrawn, so that no correction can bring it back to meet them.
+ */
 export function replaceBracketPlayer(
   state: SessionState,
   fixture: FixtureRef,
@@ -64,9 +68,11 @@ export function replaceBracketPlayer(
 ): SessionState {
   if (state.session.bracket?.id !== fixture.bracketId) return state;
   const getReplacement = (playerId: PlayerId) => (playerId === outgoingId ? incomingId : playerId);
-  const updateTeam = (team: BracketTeam): BracketTeam => ({
-    ...team,
-    playerIds: [getReplacement(team.playerIds[0]), getReplacement(team.playerIds[1])],
-  });
-  return updateTeams(state, fixture.teamIndexes, updateTeam, stamp);
+  const updateTeam = (team: BracketTeam, teamIndex: number): BracketTeam => {
+    const [firstId, secondId] = team.playerIds;
+    if (team.playerIds.includes(incomingId)) return { ...team, isWithdrawn: true };
+    if (!fixture.teamIndexes.includes(teamIndex)) return team;
+    return { ...team, playerIds: [getReplacement(firstId), getReplacement(secondId)] };
+  };
+  return updateTeams(state, updateTeam, stamp);
 }

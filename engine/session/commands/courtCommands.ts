@@ -49,7 +49,7 @@ export const holdCourt: CommandHandler<"holdCourt"> = (state, { courtId }, { now
     throw new RuleError("notAllowed", "No other court is in play to mix with.");
   }
   const refills = getJustCalledMatches(state, now).filter(
-    ({ placement }) => placement.courtId === courtId && placement.trigger !== null,
+    ({ placement }) => placement.courtId === courtId && placement.startedByMatchId !== null,
   );
   return setCourtStatus(discardMatches(state, refills, stamp), [court], "held", stamp);
 };

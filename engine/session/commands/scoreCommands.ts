@@ -1,5 +1,6 @@
 import clamp from "lodash/clamp";
 import { getFinishedMatches } from "@/engine/records/history";
+import { getPlayerIds } from "@/engine/records/match";
 import { putMatches } from "@/engine/records/putMatches";
 import { updateRecord } from "@/engine/records/writeRecord";
 import { RuleError } from "@/engine/RuleError";
@@ -7,6 +8,7 @@ import { getScoreError, getScoreRules, MAX_SCORE } from "@/engine/scoring/score"
 import type { FinishedMatch, Match, MatchId, Score, Stamp, Timestamp } from "@/types/records";
 import type { SessionState } from "@/types/session";
 import { isHoldWaiting, releaseHolds } from "../courtHolds";
+import { getRotationCards } from "../rotationCards";
 import type { CommandHandler } from "./handler.types";
 import { requireLiveMatch } from "./lookups";
 
@@ -46,7 +48,8 @@ export const finishMatch: CommandHandler<"finishMatch"> = (state, input, { now, 
   if (isRepeat) return state;
   const match = requireStartedMatch(state, input.matchId);
   const score = parseFinalScore(state, match, input.score, now);
-  const result = { ...score, finishedAt: now, finishStamp: stamp, isStruck: false };
+  const calledIds = getRotationCards(state).slice(0, 1).flatMap(getPlayerIds);
+  const result = { ...score, finishedAt: now, finishStamp: stamp, isStruck: false, calledIds };
   return putEndedMatch(state, updateRecord(match, { result }, stamp), stamp);
 };
 

@@ -1,18 +1,16 @@
-import intersection from "lodash/intersection";
 import partition from "lodash/partition";
 import { getUndoableMatch } from "@/engine/records/history";
 import { getPlayerIds, hasPoints, PLAYERS_PER_MATCH } from "@/engine/records/match";
 import { putMatches } from "@/engine/records/putMatches";
 import { updateRecord } from "@/engine/records/writeRecord";
 import { RuleError } from "@/engine/RuleError";
-import type { Lineup, Match, MatchId, Stamp } from "@/types/records";
+import type { FinishedMatch, Lineup, Match, MatchId, PlayerId, Stamp } from "@/types/records";
 import type { SessionState } from "@/types/session";
 import { getVisibleCourts, setCourtStatus } from "../courts";
 import { createQueuePlacement, discardMatches, placeMatch, returnMatchToQueue } from "../placement";
 import { filterEmptyCourts, getMatchesOnCourt, getPlayerIdsOnCourt } from "../queue";
 import {
   buildRotationMatch,
-  discardRotationCards,
   getRotationCards,
   UP_FIRST_POSITION,
   UP_NEXT_POSITION,
@@ -20,75 +18,82 @@ import {
 import type { CommandHandler } from "./handler.types";
 
 /** Marks the matches that went on court between `before` and `after` as started by `matchId`. */
-export function recordStartTriggers(
+export function markStartedMatches(
   before: SessionState,
   after: SessionState,
   matchId: MatchId,
   stamp: Stamp,
 ): SessionState {
-  const promisedIds = getRotationCards(before).slice(0, 1).flatMap(getPlayerIds);
   const startedMatches = getMatchesOnCourt(after)
     .filter((match) => before.liveMatches[match.id]?.placement.state !== "onCourt")
-    .map((match) => {
-      const trigger = {
-        matchId,
-        calledIds: intersection(promisedIds, getPlayerIds(match)),
-        wasCourtHeld: before.courts[match.placement.courtId ?? ""]?.status === "held",
-      };
-      return updateRecord(match, { placement: { ...match.placement, trigger } }, stamp);
-    });
+    .map((match) =>
+      updateRecord(match, { placement: { ...match.placement, startedByMatchId: matchId } }, stamp),
+    );
   return putMatches(after, startedMatches);
 }
 
-/** The card, with its open seats, that `match` was made from. */
-function getCalledLineup(match: Match): Lineup | null {
-  const calledIds = intersection(match.placement.trigger?.calledIds, getPlayerIds(match));
-  if (calledIds.length === 0) return null;
-  if (calledIds.length === PLAYERS_PER_MATCH) return match;
-  return { teamA: calledIds, teamB: [], selection: match.selection };
+/** Puts returned and bracket matches back where they were in the queue. */
+function requeueMatches(state: SessionState, matches: Match[], stamp: Stamp): SessionState {
+  const requeuedMatches = matches.map((match) => {
+    const { queuePos, isReturned } = match.placement;
+    const placement = { ...createQueuePlacement(queuePos ?? 0), isReturned };
+    return updateRecord(match, { placement }, stamp);
+  });
+  return putMatches(state, requeuedMatches);
 }
 
-/** Settling rebuilds "Up next", so of the later cards only one that the organizer set is kept. */
-function restoreRotationCards(state: SessionState, matches: Match[], stamp: Stamp): SessionState {
-  if (matches.length === 0) return state;
-  const clearedState = discardMatches(discardRotationCards(state, stamp), matches, stamp);
-  const buildCards = (lineup: Lineup | null | undefined, queuePos: number) =>
+/**
+ * Takes `matches` off court and names `calledIds` on "Up first" again. Settling rebuilds "Up next",
+ * so of the other cards only one that the organizer arranged is kept.
+ */
+function restoreRotationCards(
+  state: SessionState,
+  matches: Match[],
+  calledIds: PlayerId[],
+  stamp: Stamp,
+): SessionState {
+  const dealtMatches = [...matches, ...getRotationCards(state)];
+  const calledMatch = dealtMatches.find(
+    (match) => calledIds.length > 0 && calledIds.every((id) => getPlayerIds(match).includes(id)),
+  );
+  if (!calledMatch && matches.length === 0) return state;
+
+  const clearedState = discardMatches(state, dealtMatches, stamp);
+  const buildCards = (lineup: Lineup | undefined, queuePos: number) =>
     lineup ? [buildRotationMatch(clearedState, lineup, createQueuePlacement(queuePos), stamp)] : [];
-  const upFirst = matches.map(getCalledLineup).find((lineup) => lineup !== null);
-  const upNext = getRotationCards(state).find((card) => card.selection.reason === "manual");
+  const hadOpenSeats = calledMatch && calledIds.length < PLAYERS_PER_MATCH;
+  const upFirst = hadOpenSeats
+    ? { teamA: calledIds, teamB: [], selection: calledMatch.selection }
+    : calledMatch;
+  const upNext = dealtMatches.find(
+    (match) => match !== calledMatch && match.selection.reason === "manual",
+  );
   return putMatches(clearedState, [
     ...buildCards(upFirst, UP_FIRST_POSITION),
     ...buildCards(upNext, UP_NEXT_POSITION),
   ]);
 }
 
-function restoreHolds(state: SessionState, matches: Match[], stamp: Stamp): SessionState {
-  const courts = getVisibleCourts(state.courts).filter(
-    (court) =>
-      court.status === "open" &&
-      matches.some(
-        ({ placement }) => placement.courtId === court.id && placement.trigger?.wasCourtHeld,
-      ),
-  );
-  return setCourtStatus(state, courts, "held", stamp);
-}
-
-/** Takes off court every match that the finish of `matchId` started and that is still at 0–0. */
-function revertStartedMatches(state: SessionState, matchId: MatchId, stamp: Stamp): SessionState {
-  const matches = getMatchesOnCourt(state).filter(
-    (match) => match.placement.trigger?.matchId === matchId && !hasPoints(match),
+/** Reverts what the finish of `match` set off, except matches that have points by now. */
+function revertFinishEffects(
+  state: SessionState,
+  match: FinishedMatch,
+  stamp: Stamp,
+): SessionState {
+  const startedMatches = getMatchesOnCourt(state).filter(
+    (other) => other.placement.startedByMatchId === match.id && !hasPoints(other),
   );
   const [priorityMatches, rotationMatches] = partition(
-    matches,
-    (match) => match.placement.isReturned || match.fixture !== null,
+    startedMatches,
+    ({ placement, fixture }) => placement.isReturned || fixture !== null,
   );
-  const requeuedMatches = priorityMatches.map((match) => {
-    const { queuePos, isReturned } = match.placement;
-    const placement = { ...createQueuePlacement(queuePos ?? 0), isReturned };
-    return updateRecord(match, { placement }, stamp);
-  });
-  const nextState = putMatches(restoreHolds(state, matches, stamp), requeuedMatches);
-  return restoreRotationCards(nextState, rotationMatches, stamp);
+  // A finish writes a court's status only to release a hold.
+  const releasedCourts = Object.values(state.courts).filter(
+    ({ stamps }) => stamps.status === match.result.finishStamp,
+  );
+  let nextState = setCourtStatus(state, releasedCourts, "held", stamp);
+  nextState = requeueMatches(nextState, priorityMatches, stamp);
+  return restoreRotationCards(nextState, rotationMatches, match.result.calledIds, stamp);
 }
 
 function canResumeOnCourt(state: SessionState, match: Match): boolean {
@@ -111,7 +116,7 @@ export const undoMatch: CommandHandler<"undoMatch"> = (state, { matchId }, conte
   const { scoreA, scoreB } = finishedMatch.result;
   const changes = { result: null, liveScore: { scoreA, scoreB } };
   const match = updateRecord<Match>(finishedMatch, changes, context.stamp);
-  const nextState = revertStartedMatches(state, matchId, context.stamp);
+  const nextState = revertFinishEffects(state, finishedMatch, context.stamp);
   return canResumeOnCourt(nextState, match)
     ? placeMatch(nextState, match, { ...match.placement, state: "onCourt" }, context.stamp)
     : returnMatchToQueue(nextState, match, context);

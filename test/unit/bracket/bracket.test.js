@@ -169,6 +169,16 @@ describe("changes during an elimination", () => {
     expect(getFinal(driver).match.teamA).toEqual(["p09", "p02"]);
   });
 
+  test("a correction cannot bring back a team that has lent a substitute", () => {
+    const driver = startBracket(4, { courts: 1 });
+    const matchId = driver.finishCourt();
+    const substitution = { outgoingId: "p03", incomingId: "p07" };
+    driver.runCommand("substitutePlayer", { matchId: driver.getCourtMatch().id, ...substitution });
+    driver.runCommand("correctScore", { matchId, score: { scoreA: 7, scoreB: 11 } });
+    driver.finishCourt();
+    expect(getFinal(driver)).toMatchObject({ status: "walkover", winner: 1 });
+  });
+
   test("a called-off match lets the next one go first and is played later", () => {
     const driver = startBracket(4, { courts: 1 });
     driver.runCommand("callOffMatch", { matchId: driver.getCourtMatch().id });

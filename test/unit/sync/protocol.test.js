@@ -209,6 +209,7 @@ describe("a malformed cloud record", () => {
     finishedAt: 1,
     finishStamp: FUTURE_STAMP,
     isStruck: false,
+    calledIds: [],
   };
 
   async function commitMatchField(field, value) {
