@@ -1,8 +1,8 @@
 import noop from "lodash/noop";
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { Platform } from "react-native";
 
-import { unlockSound } from "@/lib/sound";
+import { loadSound, unlockSound } from "@/lib/sound";
 import { selectPreferences } from "@/slices/preferencesSlice";
 import { selectWatch, watchStarted, watchStopped } from "@/slices/watchSlice";
 import type { PlayerId } from "@/types/records";
@@ -21,6 +21,10 @@ export function useOnDeckWatch(shareCode: string, isLive: boolean) {
   const { pushStatus, requestPermission } = usePushWatch(playerId, isLive);
   // A choice shifts the layout, so the second press of a double tap can land on another name.
   const { runWithCooldown } = useCooldown();
+
+  useEffect(() => {
+    if (isLive) loadSound("chime");
+  }, [isLive]);
 
   const unlockChime = useCallback(() => {
     if (isSoundLocked) unlockSound("chime");

@@ -14,11 +14,16 @@ export const configureAudioSession = once(() => {
   void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
 });
 
-// Players are never released: Safari grants autoplay to each audio element separately.
+// A player is reused, because Safari grants autoplay to each audio element separately.
 const getPlayer = memoize((name: SoundName) => {
   configureAudioSession();
   // Without `keepAudioSessionActive`, the end of a sound cuts off speech on iOS.
-  return createAudioPlayer(SOUND_SOURCES[name], { keepAudioSessionActive: true });
+  const player = createAudioPlayer(SOUND_SOURCES[name], { keepAudioSessionActive: true });
+  // A browser never retries a failed download, so the next call needs a new player.
+  player.addListener("playbackStatusUpdate", ({ error }) => {
+    if (error) getPlayer.cache.delete(name);
+  });
+  return player;
 });
 
 function startPlayback(name: SoundName, isMuted: boolean) {

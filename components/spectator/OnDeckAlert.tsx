@@ -3,7 +3,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { useAppSelector, useAppStore } from "@/hooks/useStore";
 import { playAlertHaptic } from "@/lib/haptics";
-import { loadSound, playSound } from "@/lib/sound";
+import { playSound } from "@/lib/sound";
 import { claimOnDeckAlert } from "@/services/liveLink/onDeckAlert";
 import { selectPreferences } from "@/slices/preferencesSlice";
 import { selectWatch } from "@/slices/watchSlice";
@@ -24,8 +24,6 @@ export function OnDeckAlert({ shareCode, session, player }: OnDeckAlertProps) {
   const alertedTurnKey = useAppSelector((state) => selectWatch(state, shareCode)?.alertedTurnKey);
   const [flashedTurnKey, setFlashedTurnKey] = useState(alertedTurnKey);
   const isFlashing = alertedTurnKey !== flashedTurnKey;
-
-  useEffect(() => loadSound("chime"), []);
 
   useEffect(() => {
     if (!store.dispatch(claimOnDeckAlert(shareCode, session))) return;

@@ -2,6 +2,8 @@ import { getButton, getCard } from "./support/courts";
 import { expect, expectAccessible, getSounds, getVibrations } from "./support/fixtures";
 import { expectStatus, getWatchBar, openLiveLink, test } from "./support/liveLink";
 
+const CHIME_URL = /chime.*\.wav/;
+
 const getFlash = (page) => page.getByTestId("on-deck-flash");
 
 async function expectAlertCount(page, count) {
@@ -50,7 +52,9 @@ test("a turn that begins during an outage alerts on reconnection", async ({
   shareSession,
 }) => {
   const organizer = await shareSession();
+  const chimeDownload = page.waitForResponse(CHIME_URL);
   await openLiveLink(page, organizer.shareCode);
+  await chimeDownload;
   await getButton(getCard(page, "Up next"), "Ivan").click();
   await context.setOffline(true);
   await expectStatus(page, "Offline");
@@ -93,6 +97,25 @@ test("a reload keeps the choice, repeats no alert and asks for a tap to enable s
   await getButton(page, "Turn on sound").click();
   await expect(getButton(page, "Turn on sound")).toBeHidden();
   await expectAlertCount(page, 0);
+});
+
+test("a chime that failed to download is fetched again on reconnection", async ({
+  page,
+  context,
+  shareSession,
+}) => {
+  const { shareCode } = await shareSession();
+  await page.route(CHIME_URL, (route) => route.abort());
+  const failure = page.waitForEvent("requestfailed", (request) => CHIME_URL.test(request.url()));
+  await openLiveLink(page, shareCode);
+  await failure;
+  await page.unrouteAll();
+  await context.setOffline(true);
+  await expectStatus(page, "Offline");
+
+  const download = page.waitForResponse(CHIME_URL);
+  await context.setOffline(false);
+  expect((await download).ok()).toBe(true);
 });
 
 test("a double tap on a name chooses only that player", async ({ page, shareSession }) => {

@@ -57,7 +57,11 @@ jest.mock("expo-speech", () => ({
 }));
 
 jest.mock("expo-audio", () => ({
-  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), seekTo: jest.fn(async () => {}) })),
+  createAudioPlayer: jest.fn(() => ({
+    addListener: jest.fn(),
+    play: jest.fn(),
+    seekTo: jest.fn(async () => {}),
+  })),
   setAudioModeAsync: jest.fn(async () => {}),
 }));
 
