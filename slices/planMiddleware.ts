@@ -6,7 +6,7 @@ import { selectPlan } from "./planSlice";
 import type { RootState } from "./rootReducer";
 import { updateSession } from "./sessionThunks";
 import { selectActiveSessions, selectOwnerKey, selectWorkspace } from "./workspaceSelectors";
-import { sessionsHeldOnPro } from "./workspaceSlice";
+import { freeSessionIdsCleared } from "./workspaceSlice";
 
 /** Applies the plan to the sessions that are already on the device. */
 export function createPlanMiddleware() {
@@ -21,7 +21,7 @@ export function createPlanMiddleware() {
       isFeatureAllowed(selectPlan(state), "fullHistory") &&
       selectWorkspace(state).freeSessionIds.length > 0,
     effect: (_action, { dispatch, getState }) => {
-      dispatch(sessionsHeldOnPro({ ownerKey: selectOwnerKey(getState()) }));
+      dispatch(freeSessionIdsCleared({ ownerKey: selectOwnerKey(getState()) }));
     },
   });
 

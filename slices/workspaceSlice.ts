@@ -44,7 +44,7 @@ export const workspaceSlice = createSlice({
     freeSessionStarted(state, { payload }: WorkspaceAction<{ sessionId: SessionId }>) {
       getOrCreateWorkspace(state, payload.ownerKey).freeSessionIds.push(payload.sessionId);
     },
-    sessionsHeldOnPro(state, { payload }: WorkspaceAction) {
+    freeSessionIdsCleared(state, { payload }: WorkspaceAction) {
       getOrCreateWorkspace(state, payload.ownerKey).freeSessionIds = [];
     },
     sessionArchived(state, { payload }: WorkspaceAction<{ entry: ArchivedSession }>) {
@@ -89,7 +89,7 @@ export const {
   playersSaved,
   sessionSaved,
   freeSessionStarted,
-  sessionsHeldOnPro,
+  freeSessionIdsCleared,
   sessionArchived,
   sessionsDeleted,
   syncCursorsMoved,

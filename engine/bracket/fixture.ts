@@ -21,8 +21,8 @@ export interface Fixture {
 
 export type Pairing = Pick<Fixture, "round" | "index" | "entrants">;
 
-/** The facts that decide a bracket's fixtures, indexed once per session state. */
-export interface BracketFacts {
+/** The inputs that decide a bracket's fixtures, indexed once per session state. */
+export interface BracketContext {
   bracket: Bracket;
   /** By fixture key: the latest result first, then matches on court, then queued ones. */
   matches: Map<string, Match[]>;
@@ -38,7 +38,7 @@ export function isTeamIndex(entrant: Entrant): entrant is number {
   return typeof entrant === "number";
 }
 
-export function collectBracketFacts(state: SessionState, bracket: Bracket): BracketFacts {
+export function buildBracketContext(state: SessionState, bracket: Bracket): BracketContext {
   const finishedMatches = [...getFinishedMatches(state.pastMatches)].reverse();
   const liveMatches = sortBy(
     Object.values(state.liveMatches),
@@ -61,19 +61,19 @@ export function collectBracketFacts(state: SessionState, bracket: Bracket): Brac
 
 /** A match with a result or points keeps its teams, even if an earlier round is corrected. */
 export function findPlayedMatch(
-  facts: BracketFacts,
+  context: BracketContext,
   position: Pick<Fixture, "round" | "index">,
 ): Match | undefined {
-  return facts.matches
+  return context.matches
     .get(getFixtureKey(position))
     ?.find((match) => match.result !== null || hasPoints(match));
 }
 
-export function resolveFixture(facts: BracketFacts, pairing: Pairing): Fixture {
+export function resolveFixture(context: BracketContext, pairing: Pairing): Fixture {
   const { round, index } = pairing;
   const match =
-    findPlayedMatch(facts, pairing) ??
-    facts.matches
+    findPlayedMatch(context, pairing) ??
+    context.matches
       .get(getFixtureKey(pairing))
       ?.find(({ fixture }) => isEqual(fixture?.teamIndexes, pairing.entrants)) ??
     null;
@@ -92,7 +92,7 @@ export function resolveFixture(facts: BracketFacts, pairing: Pairing): Fixture {
   const presentTeams = entrants
     .filter(isTeamIndex)
     .filter((team) =>
-      isUnderWay ? !facts.bracket.teams[team]?.isWithdrawn : !facts.isTeamAbsent[team],
+      isUnderWay ? !context.bracket.teams[team]?.isWithdrawn : !context.isTeamAbsent[team],
     );
   if (presentTeams.length === 2) {
     return { round, index, entrants, status: "playable", match, winner: "undecided" };

@@ -1,12 +1,12 @@
 import { memoizeByIdentity } from "@/engine/memoizeByIdentity";
 import type { Bracket, PlayerId } from "@/types/records";
 import type { SessionState } from "@/types/session";
-import { collectBracketFacts, isTeamIndex } from "./fixture";
-import type { BracketFacts, Fixture } from "./fixture";
+import { buildBracketContext, isTeamIndex } from "./fixture";
+import type { BracketContext, Fixture } from "./fixture";
 import { getRoundRobinRounds, getTeamStandings } from "./roundRobin";
 import { getEliminationRounds } from "./singleElimination";
 
-export interface BracketProgress extends Pick<BracketFacts, "bracket" | "isTeamAbsent"> {
+export interface BracketProgress extends Pick<BracketContext, "bracket" | "isTeamAbsent"> {
   rounds: Fixture[][];
   /** Fixtures that have no winner yet, in round order. The bracket is complete when it is empty. */
   openFixtures: Fixture[];
@@ -14,11 +14,11 @@ export interface BracketProgress extends Pick<BracketFacts, "bracket" | "isTeamA
 
 /** Derives the whole bracket from the matches, so an undo or correction needs no bookkeeping. */
 export function deriveBracketProgress(state: SessionState, bracket: Bracket): BracketProgress {
-  const facts = collectBracketFacts(state, bracket);
+  const context = buildBracketContext(state, bracket);
   const rounds =
-    bracket.format === "roundRobin" ? getRoundRobinRounds(facts) : getEliminationRounds(facts);
+    bracket.format === "roundRobin" ? getRoundRobinRounds(context) : getEliminationRounds(context);
   const openFixtures = rounds.flat().filter((fixture) => fixture.winner === "undecided");
-  return { bracket, isTeamAbsent: facts.isTeamAbsent, rounds, openFixtures };
+  return { bracket, isTeamAbsent: context.isTeamAbsent, rounds, openFixtures };
 }
 
 export const getBracketProgress = memoizeByIdentity(

@@ -3,7 +3,7 @@ import orderBy from "lodash/orderBy";
 import range from "lodash/range";
 import createSchedule from "roundrobin";
 import { isTeamIndex, resolveFixture } from "./fixture";
-import type { BracketFacts, Fixture, Pairing } from "./fixture";
+import type { BracketContext, Fixture, Pairing } from "./fixture";
 
 export interface TeamStanding {
   teamIndex: number;
@@ -20,9 +20,9 @@ const getPairings = memoize((teamCount: number): Pairing[][] =>
   ),
 );
 
-export function getRoundRobinRounds(facts: BracketFacts): Fixture[][] {
-  return getPairings(facts.bracket.teams.length).map((pairings) =>
-    pairings.map((pairing) => resolveFixture(facts, pairing)),
+export function getRoundRobinRounds(context: BracketContext): Fixture[][] {
+  return getPairings(context.bracket.teams.length).map((pairings) =>
+    pairings.map((pairing) => resolveFixture(context, pairing)),
   );
 }
 

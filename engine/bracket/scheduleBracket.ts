@@ -20,7 +20,7 @@ const BRACKET_SELECTION: Selection = {
   round: null,
 };
 
-/** Bracket matches that a correction, an undo, a withdrawal or closing the bracket has made moot. */
+/** Bracket matches that a correction, an undo, a withdrawal or closing the bracket invalidated. */
 function findObsoleteMatches(state: SessionState, progress: BracketProgress | null): Match[] {
   const currentMatches = new Set(progress?.openFixtures.map((fixture) => fixture.match));
   return Object.values(state.liveMatches).filter((match) => {

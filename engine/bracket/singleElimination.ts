@@ -1,6 +1,6 @@
 import chunk from "lodash/chunk";
 import { findPlayedMatch, resolveFixture } from "./fixture";
-import type { BracketFacts, Entrant, Fixture } from "./fixture";
+import type { BracketContext, Entrant, Fixture } from "./fixture";
 
 /**
  * The first round's lines from top to bottom. Each doubling of the draw pairs a seed with its
@@ -16,20 +16,23 @@ function getDrawOrder(teamCount: number): Entrant[] {
 }
 
 /** A walkover is final once its winner has played on, even if the absent team returns. */
-function keepUsedWalkover(facts: BracketFacts, fixture: Fixture): Fixture {
+function keepUsedWalkover(context: BracketContext, fixture: Fixture): Fixture {
   if (fixture.status !== "playable" || fixture.match) return fixture;
   const nextPosition = { round: fixture.round + 1, index: Math.floor(fixture.index / 2) };
-  const winner = findPlayedMatch(facts, nextPosition)?.fixture?.teamIndexes[fixture.index % 2];
+  const winner = findPlayedMatch(context, nextPosition)?.fixture?.teamIndexes[fixture.index % 2];
   return winner === undefined ? fixture : { ...fixture, status: "walkover", winner };
 }
 
-export function getEliminationRounds(facts: BracketFacts): Fixture[][] {
+export function getEliminationRounds(context: BracketContext): Fixture[][] {
   const rounds: Fixture[][] = [];
-  let entrants = getDrawOrder(facts.bracket.teams.length);
+  let entrants = getDrawOrder(context.bracket.teams.length);
   while (entrants.length > 1) {
     const round = rounds.length + 1;
     const fixtures = chunk(entrants, 2).map(([first = "bye", second = "bye"], index) =>
-      keepUsedWalkover(facts, resolveFixture(facts, { round, index, entrants: [first, second] })),
+      keepUsedWalkover(
+        context,
+        resolveFixture(context, { round, index, entrants: [first, second] }),
+      ),
     );
     rounds.push(fixtures);
     entrants = fixtures.map((fixture) => fixture.winner);

@@ -14,7 +14,7 @@ function createLineup({ players, skipped, reason }: Choice, { rules, round }: Po
   const { teamA, teamB } = isFour(players)
     ? splitTeams(players, rules)
     : { teamA: players, teamB: [] };
-  const fallback = rules.getMisfit(players) > 0 ? rules.fallback : null;
+  const fallback = rules.getViolationDegree(players) > 0 ? rules.fallback : null;
   return {
     teamA: getIds(teamA),
     teamB: getIds(teamB),
@@ -31,23 +31,23 @@ function createOpenChoice(players: Candidate[], reason: Choice["reason"]): Choic
  * Whether the only four waiting should be split across two cards. On a single court that costs two
  * of them a whole game's wait, so there they play together once more first.
  */
-function shouldSplitWaitingFour(pool: Pool, promisedIds: PlayerId[]): boolean {
-  if (!pool.rules.canReorder || promisedIds.length > PLAYERS_PER_TEAM) return false;
+function shouldSplitWaitingFour(pool: Pool, requiredIds: PlayerId[]): boolean {
+  if (!pool.rules.canReorder || requiredIds.length > PLAYERS_PER_TEAM) return false;
   const waiting = groupIntoUnits(pool.players).flat();
   if (!isFour(waiting) || pool.getFinishers().length === 0) return false;
   return countSharedMatches(waiting) >= (pool.courtCount === 1 ? 2 : 1);
 }
 
 function chooseForQueue(pool: Pool, request: CardRequest): Choice | null {
-  const { promisedIds } = request;
-  if (shouldSplitWaitingFour(pool, promisedIds)) {
+  const { requiredIds } = request;
+  if (shouldSplitWaitingFour(pool, requiredIds)) {
     const half = choosePlayers(pool, { ...request, seatCount: PLAYERS_PER_TEAM });
     return half && createOpenChoice(half.players, "variety");
   }
   const choice = choosePlayers(pool, { ...request, seatCount: PLAYERS_PER_MATCH });
-  if (!choice) return createOpenChoice(nameWaitingPlayers(pool, promisedIds), "queueOrder");
-  if (pool.rules.needsOneCategory && pool.rules.getMisfit(choice.players) > 0) {
-    return createOpenChoice(findCompletableGroup(pool, promisedIds), "mode") ?? choice;
+  if (!choice) return createOpenChoice(nameWaitingPlayers(pool, requiredIds), "queueOrder");
+  if (pool.rules.needsOneCategory && pool.rules.getViolationDegree(choice.players) > 0) {
+    return createOpenChoice(findCompletableGroup(pool, requiredIds), "mode") ?? choice;
   }
   return choice;
 }

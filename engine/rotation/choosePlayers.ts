@@ -3,7 +3,7 @@ import type { Selection } from "@/types/records";
 import { isFour, type Candidate } from "./candidates";
 import { PENALTIES } from "./costs";
 import { createLookahead } from "./lookahead";
-import { assessMatch, getCompanyCost, getLowestMatchCost } from "./matchQuality";
+import { assessMatch, getEncounterCost, getLowestMatchCost } from "./matchQuality";
 import { USUAL_MAX_DEEPER_COUNT } from "./modeRules";
 import type { Pool } from "./pool";
 import { buildShortlist, type ChoiceRequest, type ShortlistEntry } from "./shortlist";
@@ -40,14 +40,14 @@ function findCheapestGroup(entries: ShortlistEntry[], pool: Pool, request: Choic
     if (cost < best.cost) best = { players, cost };
   }
 
-  const promisedDeeperCount = sumBy(entries, (entry) => (entry.isPromised ? entry.deeperCount : 0));
-  const usualDeeperCount = Math.max(USUAL_MAX_DEEPER_COUNT, promisedDeeperCount);
+  const requiredDeeperCount = sumBy(entries, (entry) => (entry.isRequired ? entry.deeperCount : 0));
+  const usualDeeperCount = Math.max(USUAL_MAX_DEEPER_COUNT, requiredDeeperCount);
   const maxDeeperCount = Math.max(usualDeeperCount, rules.maxDeeperCount);
 
   function getRulePenalty(players: Candidate[], deeperCount: number): number {
-    const misfit = rules.getMisfit(players);
-    if (deeperCount <= usualDeeperCount) return PENALTIES.misfit * misfit;
-    return misfit === 0 ? PENALTIES.extraDeeper : PENALTIES.extraDeeperMisfit;
+    const violationDegree = rules.getViolationDegree(players);
+    if (deeperCount <= usualDeeperCount) return PENALTIES.violation * violationDegree;
+    return violationDegree === 0 ? PENALTIES.extraDeeper : PENALTIES.extraDeeperViolation;
   }
 
   function extendGroup(group: Candidate[], cost: number, startIndex: number, frontCount: number) {
@@ -65,7 +65,7 @@ function findCheapestGroup(entries: ShortlistEntry[], pool: Pool, request: Choic
       const players = group.concat(entry.unit);
       const penalty = getRulePenalty(players, deeperCount);
       if (rules.canReorder) {
-        for (const player of entry.unit) nextCost += getCompanyCost(player, group);
+        for (const player of entry.unit) nextCost += getEncounterCost(player, group);
       }
       if (nextCost + penalty >= best.cost) continue;
       if (freeSeatCount > 0) extendGroup(players, nextCost, index + 1, nextFrontCount);
@@ -87,8 +87,10 @@ export function choosePlayers(pool: Pool, request: ChoiceRequest): Choice | null
   if (front.length < request.seatCount) return null;
 
   const { unmetConstraint } = assessMatch(front, pool.rules);
-  const hasDeeperPromise = entries.some((entry) => entry.isPromised && entry.deeperCount > 0);
-  const isFrontAcceptable = isFour(front) && !unmetConstraint && !hasDeeperPromise;
+  const hasDeeperRequiredPlayer = entries.some(
+    (entry) => entry.isRequired && entry.deeperCount > 0,
+  );
+  const isFrontAcceptable = isFour(front) && !unmetConstraint && !hasDeeperRequiredPlayer;
   const players = isFrontAcceptable ? front : findCheapestGroup(entries, pool, request);
   const isFront = players.every((player) => front.includes(player));
   return {

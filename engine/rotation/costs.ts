@@ -5,13 +5,13 @@
  */
 export const PENALTIES = {
   /** Leaving out a player whom "Up first" named. */
-  brokenPromise: 1e14,
+  requiredOmission: 1e14,
   /** Taking a third player from behind the top four for a match that is still not proper. */
-  extraDeeperMisfit: 1e13,
+  extraDeeperViolation: 1e13,
   /** Passing over a player who has reached the mode's `skipLimit`, per earlier skip. */
   overdueSkip: 1e11,
-  /** Breaking the mode's rule, per step of misfit. */
-  misfit: 1e9,
+  /** Breaking the mode's rule, per degree of violation. */
+  violation: 1e9,
   /** Taking a third player from behind the top four to make a proper match. */
   extraDeeper: 1e8,
   /** Passing a player over a second time where only the mode's rule may. */
@@ -51,7 +51,7 @@ export const COSTS = {
   /** A player whom "Up next" did not name. It settles near ties in favour of the forecast. */
   notForecast: 3,
   /** A player left at the front with too few of their tier, which leads to a merged match. */
-  stranded: 6000,
+  categoryShortage: 6000,
 };
 
 /** The share of the next card's cost that is charged to the card that leaves those players. */

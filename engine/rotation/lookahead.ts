@@ -4,14 +4,14 @@ import sum from "lodash/sum";
 import { PLAYERS_PER_MATCH } from "@/engine/records/match";
 import { getIds, isFour, type Candidate } from "./candidates";
 import { COSTS, LOOKAHEAD_WEIGHTS } from "./costs";
-import { assessMatch, getCompanyCost } from "./matchQuality";
+import { assessMatch, getEncounterCost } from "./matchQuality";
 import type { Pool } from "./pool";
 
 /**
  * Returns a function that counts the players at the next `front` who will lack three of their
  * category once `chosen` are gone, even with those from the next court to finish.
  */
-function createStrandedCounter({ players, rules, getFinishers }: Pool) {
+function createShortageCounter({ players, rules, getFinishers }: Pool) {
   if (!rules.needsOneCategory) return () => 0;
   const totals = countBy([...players, ...(getFinishers()[0] ?? [])], rules.getCategory);
   return (front: Candidate[], chosen: Candidate[]) => {
@@ -34,20 +34,20 @@ export function createLookahead(
   const getFrontCost = memoize(
     (front: Candidate[]) => {
       const { cost, unmetConstraint } = assessMatch(front, pool.rules);
-      const companyCosts = front.map((player, index) =>
-        getCompanyCost(player, front.slice(0, index)),
+      const encounterCosts = front.map((player, index) =>
+        getEncounterCost(player, front.slice(0, index)),
       );
       const isFixed = leavesNoChoice || (isFour(front) && !unmetConstraint);
-      return LOOKAHEAD_WEIGHTS[isFixed ? "fixed" : "replaceable"] * (cost + sum(companyCosts));
+      return LOOKAHEAD_WEIGHTS[isFixed ? "fixed" : "replaceable"] * (cost + sum(encounterCosts));
     },
     (front) => getIds(front).join(),
   );
-  const countStranded = createStrandedCounter(pool);
+  const countShortages = createShortageCounter(pool);
   const nearFront = shortlist.slice(0, 2 * PLAYERS_PER_MATCH);
   return (chosen) => {
     const front = nearFront
       .filter((player) => !chosen.includes(player))
       .slice(0, PLAYERS_PER_MATCH);
-    return getFrontCost(front) + COSTS.stranded * countStranded(front, chosen);
+    return getFrontCost(front) + COSTS.categoryShortage * countShortages(front, chosen);
   };
 }

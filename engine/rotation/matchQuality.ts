@@ -6,7 +6,7 @@ import type { ModeRules } from "./modeRules";
 import { getSmallestGap, splitTeams } from "./splitTeams";
 
 interface Assessment {
-  /** The cost of the teams and of a repeated four. `getCompanyCost` is counted apart. */
+  /** The cost of the teams and of a repeated four. `getEncounterCost` is counted apart. */
   cost: number;
   /** The first of the mode's constraints that the players miss. */
   unmetConstraint: Selection["reason"] | null;
@@ -21,7 +21,7 @@ function getGapCost(gap: number): number {
 }
 
 /** The cost of putting `player` on a court with `others`. */
-export function getCompanyCost(player: Candidate, others: Candidate[]): number {
+export function getEncounterCost(player: Candidate, others: Candidate[]): number {
   let cost = 0;
   for (const other of others) {
     const { matchCount, wasInLastMatch } = getEncounter(player, other);
@@ -60,7 +60,7 @@ export function assessMatch(players: Candidate[], rules: ModeRules): Assessment 
 
   let unmetConstraint: Assessment["unmetConstraint"] = null;
   if (hasMissingPartner(players)) unmetConstraint = "partnerLock";
-  else if (rules.getMisfit(players) > 0) unmetConstraint = "mode";
+  else if (rules.getViolationDegree(players) > 0) unmetConstraint = "mode";
   else if (rules.canReorder && repeatCost > 0) unmetConstraint = "variety";
   else if (rules.canReorder && gap > MAX_EVEN_GAP) unmetConstraint = "balance";
   return { cost: repeatCost + getGapCost(gap), unmetConstraint };

@@ -7,9 +7,9 @@ export interface ModeRules {
   /** Whether variety and balance may change who plays. */
   canReorder: boolean;
   /** How far one to four `players` are from a proper match; 0 if they can be part of one. */
-  getMisfit: (players: Traits[]) => number;
+  getViolationDegree: (players: Traits[]) => number;
   isProperTeam: (first: Traits, second: Traits) => boolean;
-  /** The note on a card whose misfit is above 0. */
+  /** The note on a card whose violation degree is above 0. */
   fallback: Selection["fallback"];
   /** A player whom this many cards have passed over plays next, even if that breaks the mode. */
   skipLimit: number;
@@ -17,7 +17,7 @@ export interface ModeRules {
   maxDeeperCount: number;
   /** Multiplies the cost of extra turns. A rule on who plays whom skews them, so it is higher. */
   turnWeight: number;
-  /** Players of one category can replace each other without changing the misfit. */
+  /** Players of one category can replace each other without changing the violation degree. */
   getCategory: (player: Traits) => string;
   /** A proper match takes four of one category, so a small category depends on who is on court. */
   needsOneCategory: boolean;
@@ -44,7 +44,7 @@ function getTierSpan(players: Traits[]): number {
 
 const SMART_RULES: ModeRules = {
   canReorder: true,
-  getMisfit: () => 0,
+  getViolationDegree: () => 0,
   isProperTeam: () => true,
   fallback: null,
   skipLimit: 1,
@@ -60,7 +60,7 @@ export const MODE_RULES: Record<Mode, ModeRules> = {
   smart: SMART_RULES,
   mixed: {
     ...SMART_RULES,
-    getMisfit: getGenderMisfit,
+    getViolationDegree: getGenderMisfit,
     isProperTeam: (first, second) => first.gender !== second.gender,
     fallback: "notMixed",
     turnWeight: 2,
@@ -69,7 +69,7 @@ export const MODE_RULES: Record<Mode, ModeRules> = {
   },
   skill: {
     ...SMART_RULES,
-    getMisfit: getTierSpan,
+    getViolationDegree: getTierSpan,
     fallback: "mergedTiers",
     skipLimit: 2,
     maxDeeperCount: 3,

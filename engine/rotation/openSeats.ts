@@ -32,15 +32,15 @@ function addUnits(
 function canComplete(named: Traits[], others: Traits[], { rules }: Pool): boolean {
   let group = named;
   for (const other of others) {
-    if (rules.getMisfit([...group, other]) === 0) group = [...group, other];
+    if (rules.getViolationDegree([...group, other]) === 0) group = [...group, other];
     if (group.length === PLAYERS_PER_MATCH) return true;
   }
   return false;
 }
 
 /**
- * A promise must hold whichever court finishes next. If one would free only locked pairs, an odd
- * seat could stay empty, so the last single is not named.
+ * The card must be completable whichever court finishes next. If one would free only locked pairs,
+ * an odd seat could stay empty, so the last single is not named.
  */
 function leaveFillableSeats(named: Candidate[], pool: Pool): Candidate[] {
   const players = intersection(pool.players, named);
@@ -55,33 +55,34 @@ function leaveFillableSeats(named: Candidate[], pool: Pool): Candidate[] {
   return canLackSingle && lastSingle ? without(players, lastSingle) : players;
 }
 
-function isBoundToPlay(unit: Unit, { rules }: Pool, promisedIds: PlayerId[]): boolean {
-  return unit.some(({ id, skipCount }) => promisedIds.includes(id) || skipCount >= rules.skipLimit);
+function mustPlayNext(unit: Unit, { rules }: Pool, requiredIds: PlayerId[]): boolean {
+  return unit.some(({ id, skipCount }) => requiredIds.includes(id) || skipCount >= rules.skipLimit);
 }
 
 /**
  * Up to three waiting players who make a proper four with players from one of the courts in play.
  * Empty if there are none.
  */
-export function findCompletableGroup(pool: Pool, promisedIds: PlayerId[]): Candidate[] {
+export function findCompletableGroup(pool: Pool, requiredIds: PlayerId[]): Candidate[] {
   const units = groupIntoUnits(pool.players);
   const waiting = units.flat();
   const front = waiting.slice(0, PLAYERS_PER_MATCH);
   const minFrontCount = Math.max(1, front.length - pool.rules.maxDeeperCount);
   const isCompletable = (named: Candidate[]) =>
-    pool.rules.getMisfit(named) === 0 &&
+    pool.rules.getViolationDegree(named) === 0 &&
     pool
       .getFinishers()
       .some((finishers) => canComplete(named, [...finishers, ...without(waiting, ...named)], pool));
 
-  const [boundUnits, otherUnits] = partition(units, (unit) =>
-    isBoundToPlay(unit, pool, promisedIds),
+  const [mandatoryUnits, otherUnits] = partition(units, (unit) =>
+    mustPlayNext(unit, pool, requiredIds),
   );
-  const bound = boundUnits.flat();
-  if (bound.length >= PLAYERS_PER_MATCH || (bound.length > 0 && !isCompletable(bound))) return [];
+  const mandatory = mandatoryUnits.flat();
+  if (mandatory.length >= PLAYERS_PER_MATCH || (mandatory.length > 0 && !isCompletable(mandatory)))
+    return [];
   // The first unit added decides the tier, so each of those at the front is tried as the first.
   for (let startIndex = 0; startIndex < front.length; startIndex += 1) {
-    const named = addUnits(bound, otherUnits.slice(startIndex), isCompletable);
+    const named = addUnits(mandatory, otherUnits.slice(startIndex), isCompletable);
     const fillable = leaveFillableSeats(named, pool);
     if (intersection(fillable, front).length >= minFrontCount) return fillable;
   }
@@ -89,31 +90,32 @@ export function findCompletableGroup(pool: Pool, promisedIds: PlayerId[]): Candi
 }
 
 /** Whether to name nobody, so that the next finishers can stay on as a proper four. */
-function canWaitAnotherGame(units: Unit[], pool: Pool, promisedIds: PlayerId[]): boolean {
+function canWaitAnotherGame(units: Unit[], pool: Pool, requiredIds: PlayerId[]): boolean {
   const finishers = pool.getFinishers();
   const mostTurns = Math.max(...finishers.flat().map((player) => player.turnCount));
   const isFarBehind = ({ priority }: Candidate) =>
     mostTurns - priority.turnCount > MAX_TURN_DEFICIT;
   return (
     finishers.some((group) => canComplete([], group, pool)) &&
-    !units.some((unit) => isBoundToPlay(unit, pool, promisedIds) || unit.some(isFarBehind))
+    !units.some((unit) => mustPlayNext(unit, pool, requiredIds) || unit.some(isFarBehind))
   );
 }
 
 /** Whom a card names when fewer than four are waiting. */
-export function nameWaitingPlayers(pool: Pool, promisedIds: PlayerId[]): Candidate[] {
-  const { getMisfit, fallback } = pool.rules;
+export function nameWaitingPlayers(pool: Pool, requiredIds: PlayerId[]): Candidate[] {
+  const { getViolationDegree, fallback } = pool.rules;
   const units = groupIntoUnits(pool.players);
   if (fallback) {
-    const named = findCompletableGroup(pool, promisedIds);
+    const named = findCompletableGroup(pool, requiredIds);
     if (named.length > 0) return named;
-    if (canWaitAnotherGame(units, pool, promisedIds)) return [];
+    if (canWaitAnotherGame(units, pool, requiredIds)) return [];
   }
-  const [promisedUnits, otherUnits] = partition(units, ([{ id }]) => promisedIds.includes(id));
+  const [requiredUnits, otherUnits] = partition(units, ([{ id }]) => requiredIds.includes(id));
   const named = addUnits(
-    promisedUnits.flat(),
+    requiredUnits.flat(),
     otherUnits,
-    (extended, current) => current.length === 0 || getMisfit(extended) <= getMisfit(current),
+    (extended, current) =>
+      current.length === 0 || getViolationDegree(extended) <= getViolationDegree(current),
   );
   return leaveFillableSeats(named, pool);
 }

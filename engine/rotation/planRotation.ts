@@ -23,14 +23,14 @@ interface RotationPlan extends Cards {
   starts: Lineup[];
 }
 
-/** The progress of one plan, which deals the courts and then the cards, one lineup at a time. */
-interface Deal {
+/** The progress of one plan, which fills the courts and then the cards, one lineup at a time. */
+interface PlanDraft {
   pool: Pool;
   /** Set in round robin individual. */
   roster: Roster | null;
   lineups: Lineup[];
   /** The stored card whose players must be in the next lineup. */
-  promisedCard: Lineup | null;
+  requiredCard: Lineup | null;
   /** An "Up next" that the organizer changed. Its players are kept for the lineup after that. */
   reservedCard: Lineup | null;
   forecastIds: PlayerId[];
@@ -44,39 +44,39 @@ function isManual(card: Lineup | null): boolean {
   return card?.selection.reason === "manual";
 }
 
-function completeCard(deal: Deal, isStarting: boolean): Lineup | null {
-  const { roster, lineups, promisedCard, forecastIds } = deal;
-  if (promisedCard && !hasOpenSeats(promisedCard)) return promisedCard;
-  const freePool = removePlayers(deal.pool, getNamedIds(deal.reservedCard));
-  const pool = roster ? getRoundPool(freePool, roster, lineups, promisedCard) : freePool;
-  const promisedIds = getNamedIds(promisedCard);
-  const lineup = buildCard(pool, { promisedIds, forecastIds, isStarting });
-  if (!lineup || !isManual(promisedCard)) return lineup;
+function completeCard(draft: PlanDraft, isStarting: boolean): Lineup | null {
+  const { roster, lineups, requiredCard, forecastIds } = draft;
+  if (requiredCard && !hasOpenSeats(requiredCard)) return requiredCard;
+  const freePool = removePlayers(draft.pool, getNamedIds(draft.reservedCard));
+  const pool = roster ? getRoundPool(freePool, roster, lineups, requiredCard) : freePool;
+  const requiredIds = getNamedIds(requiredCard);
+  const lineup = buildCard(pool, { requiredIds, forecastIds, isStarting });
+  if (!lineup || !isManual(requiredCard)) return lineup;
   return { ...lineup, selection: { ...lineup.selection, reason: "manual" } };
 }
 
-/** Returns `deal` with one more lineup, or null if none can be made. */
-function dealLineup(deal: Deal, isStarting: boolean): Deal | null {
-  const { promisedCard, reservedCard } = deal;
-  const lineup = completeCard(deal, isStarting);
+/** Returns `draft` with one more lineup, or null if none can be made. */
+function addLineup(draft: PlanDraft, isStarting: boolean): PlanDraft | null {
+  const { requiredCard, reservedCard } = draft;
+  const lineup = completeCard(draft, isStarting);
   if (lineup) {
     return {
-      pool: advancePool(deal.pool, lineup),
-      roster: deal.roster,
-      lineups: [...deal.lineups, lineup],
-      promisedCard: reservedCard,
+      pool: advancePool(draft.pool, lineup),
+      roster: draft.roster,
+      lineups: [...draft.lineups, lineup],
+      requiredCard: reservedCard,
       reservedCard: null,
       forecastIds: [],
     };
   }
   if (!reservedCard) return null;
   // The reserved players are needed now, so their card moves up or gives way.
-  const unreservedDeal = {
-    ...deal,
-    promisedCard: promisedCard ?? reservedCard,
+  const unreservedDraft = {
+    ...draft,
+    requiredCard: requiredCard ?? reservedCard,
     reservedCard: null,
   };
-  return dealLineup(unreservedDeal, isStarting);
+  return addLineup(unreservedDraft, isStarting);
 }
 
 /**
@@ -89,31 +89,31 @@ export function planRotation(
   context: EngineContext,
 ): RotationPlan {
   const hasRounds = state.session.mode === "roundRobinIndividual";
-  let deal: Deal = {
+  let draft: PlanDraft = {
     pool: createPool(state, availableIds, context),
     roster: hasRounds ? buildRoster(state, availableIds, context) : null,
     lineups: [],
-    promisedCard: upFirst,
+    requiredCard: upFirst,
     reservedCard: isManual(upNext) ? upNext : null,
     forecastIds: [],
   };
 
-  while (deal.lineups.length < openCourtCount) {
-    const nextDeal = dealLineup(deal, true);
-    if (!nextDeal) break;
-    const { pool, lineups } = nextDeal;
-    deal = {
-      ...nextDeal,
+  while (draft.lineups.length < openCourtCount) {
+    const nextDraft = addLineup(draft, true);
+    if (!nextDraft) break;
+    const { pool, lineups } = nextDraft;
+    draft = {
+      ...nextDraft,
       pool: { ...pool, getFinishers: createFinisherGetter(state, lineups, context) },
       // The first start takes "Up first", so the lineup after it is "Up next" moving up.
       forecastIds: lineups.length === 1 ? getNamedIds(upNext) : [],
     };
   }
 
-  const withUpFirst = dealLineup(deal, false);
+  const withUpFirst = addLineup(draft, false);
   return {
-    starts: deal.lineups,
+    starts: draft.lineups,
     upFirst: withUpFirst?.lineups.at(-1) ?? null,
-    upNext: withUpFirst && (withUpFirst.promisedCard ?? completeCard(withUpFirst, false)),
+    upNext: withUpFirst && (withUpFirst.requiredCard ?? completeCard(withUpFirst, false)),
   };
 }

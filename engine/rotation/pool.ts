@@ -27,7 +27,7 @@ export interface Pool {
   courtCount: number;
   /** For each match in play, the earliest first, who will come off. Lazy: few cards need it. */
   getFinishers: () => Finisher[][];
-  /** The round being dealt, in round robin individual. */
+  /** The round being scheduled, in round robin individual. */
   round: number | null;
 }
 

@@ -8,7 +8,7 @@ import type { Pool } from "./pool";
 export interface ChoiceRequest {
   seatCount: number;
   /** The players whom this card already names. */
-  promisedIds: PlayerId[];
+  requiredIds: PlayerId[];
   /** The players whom "Up next" named, when this is that card moving up. */
   forecastIds: PlayerId[];
   /** The card goes on court now. */
@@ -18,7 +18,7 @@ export interface ChoiceRequest {
 /** A unit that may go on the card, priced by its position in the queue alone. */
 export interface ShortlistEntry {
   unit: Unit;
-  isPromised: boolean;
+  isRequired: boolean;
   /** Its players who are not among the first `seatCount` in the queue. */
   deeperCount: number;
   /** Whether a card without it has passed its players over. */
@@ -28,7 +28,7 @@ export interface ShortlistEntry {
 }
 
 /** The first players of each category, and enough singles to make a four among many locks. */
-function selectUnits({ players, rules }: Pool, promisedIds: PlayerId[]): Unit[] {
+function selectUnits({ players, rules }: Pool, requiredIds: PlayerId[]): Unit[] {
   const categoryCounts = new Map<string, number>();
   let singleCount = 0;
   return groupIntoUnits(players).filter((unit) => {
@@ -39,7 +39,7 @@ function selectUnits({ players, rules }: Pool, promisedIds: PlayerId[]): Unit[] 
     return (
       aheadCount < rules.shortlistSize ||
       (unit.length === 1 && singleCount <= PLAYERS_PER_MATCH) ||
-      promisedIds.includes(unit[0].id)
+      requiredIds.includes(unit[0].id)
     );
   });
 }
@@ -67,11 +67,11 @@ function getSkipCost({ skipCount, priority }: Candidate, pool: Pool): number {
 }
 
 export function buildShortlist(pool: Pool, request: ChoiceRequest): ShortlistEntry[] {
-  const { seatCount, promisedIds, forecastIds } = request;
-  const units = selectUnits(pool, promisedIds);
+  const { seatCount, requiredIds, forecastIds } = request;
+  const units = selectUnits(pool, requiredIds);
   const players = units.flat();
   const front = players.slice(0, seatCount);
-  const replaceable = front.filter(({ id }) => !promisedIds.includes(id));
+  const replaceable = front.filter(({ id }) => !requiredIds.includes(id));
   const fewestTurns = Math.min(...players.map((player) => player.priority.turnCount));
   const longestWait = Math.max(...players.map((player) => player.priority.gamesWaited));
 
@@ -89,17 +89,17 @@ export function buildShortlist(pool: Pool, request: ChoiceRequest): ShortlistEnt
   }
 
   return units.map((unit) => {
-    const isPromised = unit.some(({ id }) => promisedIds.includes(id));
+    const isRequired = unit.some(({ id }) => requiredIds.includes(id));
     const deeperCount = unit.filter((player) => !front.includes(player)).length;
     const isDue = deeperCount < unit.length;
     const skipCost = isDue ? sumBy(unit, (player) => getSkipCost(player, pool)) : 0;
     return {
       unit,
-      isPromised,
+      isRequired,
       deeperCount,
       isDue,
       inclusionCost: pool.rules.canReorder ? sumBy(unit, getSeatCost) : 0,
-      omissionCost: isPromised ? PENALTIES.brokenPromise : skipCost,
+      omissionCost: isRequired ? PENALTIES.requiredOmission : skipCost,
     };
   });
 }

@@ -74,7 +74,7 @@ export function splitTeams(players: Four, rules: ModeRules): Split {
   const [a, b, c, d] = players;
   let splits = [createSplit(a, b, c, d), createSplit(a, c, b, d), createSplit(a, d, b, c)];
   splits = keepLowest(splits, (split) => -countTeams(split, isFixedTeam));
-  if (rules.getMisfit(players) === 0) {
+  if (rules.getViolationDegree(players) === 0) {
     splits = keepLowest(splits, (split) => -countTeams(split, rules.isProperTeam));
   }
   splits = keepLowest(splits, (split) => Number(wasJustCalledOff(split)));

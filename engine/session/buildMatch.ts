@@ -24,7 +24,7 @@ function isMatchIdTaken(state: SessionState, matchId: MatchId): boolean {
 
 /**
  * Hashes the fields that never change and appends how often these teams have met. Two devices
- * that deal the same match therefore write one record, and its result is counted once.
+ * that build the same match therefore write one record, and its result is counted once.
  */
 function createMatchId(state: SessionState, draft: MatchDraft): MatchId {
   const { teamA, teamB, fixture, originalId } = draft;
@@ -48,7 +48,7 @@ export function buildMatch(state: SessionState, draft: MatchDraft, stamp: Stamp)
       fixture: draft.fixture ?? null,
       originalId: draft.originalId ?? null,
       startCount: placement.state === "onCourt" ? 1 : 0,
-      // Unstamped, so that dealing a match never overrides another device's score or result.
+      // Unstamped, so that building a match never overrides another device's score or result.
       liveScore: ZERO_SCORE,
       result: null,
     };

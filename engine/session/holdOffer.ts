@@ -44,6 +44,6 @@ export function getCourtsToHold(state: SessionState, plan: Plan, now: Timestamp)
   );
   // Any court may finish first, so all are held; the second finish releases them.
   if (refills.length === 0) return playingCourtIds;
-  // A hold takes a refill back, which is wanted only where the same four went on again.
+  // A hold takes a refill back, which helps only where the same four went on again.
   return getOpenCourtIds(refills.filter((match) => repeatsPreviousFour(state, match))).slice(0, 1);
 }

@@ -5,7 +5,7 @@ import { MINUTE_MS } from "@/utils/time";
 import { getMatchesOnCourt } from "./queue";
 
 // Many organizers enter only final scores, so 0–0 alone does not show that play has not begun.
-const WALK_ON_MS = 2 * MINUTE_MS;
+const MAX_MATCH_AGE_MS = 2 * MINUTE_MS;
 
 /** Open-play matches whose players are still walking on, and that can be taken back at no loss. */
 export function getJustCalledMatches(
@@ -17,6 +17,6 @@ export function getJustCalledMatches(
       match.fixture === null &&
       !match.placement.isReturned &&
       !hasPoints(match) &&
-      now - (match.placement.startedAt ?? now) <= WALK_ON_MS,
+      now - (match.placement.startedAt ?? now) <= MAX_MATCH_AGE_MS,
   );
 }

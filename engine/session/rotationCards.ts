@@ -21,7 +21,7 @@ export function discardRotationCards(state: SessionState, stamp: Stamp): Session
   return discardMatches(state, getRotationCards(state), stamp);
 }
 
-/** True when a player has had a turn since the card was dealt, as after a merge. */
+/** True when a player has had a turn since the card was queued, as after a merge. */
 function isCardStale(state: SessionState, card: Match): boolean {
   return getPlayerIds(card).some((playerId) => {
     const lastMatch = getPlayerMatches(state.pastMatches, playerId).at(-1);

@@ -39,7 +39,7 @@ function listenToEntitlement(store: AppStore, firebase: FirebaseConnection, uid:
   return startRetryingTask(async (signal) => {
     const accountClient = await loadAccountClient(firebase);
     if (signal.aborted) return;
-    // Stays pending while the listener is alive. An error ends the listener and causes a retry.
+    // Stays pending while the listener is attached. An error ends the listener and causes a retry.
     await new Promise<never>((_, reject) => {
       const unsubscribe = accountClient.subscribeToEntitlement(
         uid,

@@ -19,7 +19,7 @@ export function getFormatVersion(migrations: Migration[]): number {
 
 export class NewerFormatError extends Error {}
 
-// Only the outline is checked: refusing a whole night over one odd field would lose more than it saves.
+// Only the structure is validated, so that one invalid field cannot make a session unreadable.
 const objectSchema = v.looseObject({});
 const versionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 const sessionFileSchema = v.object({ version: versionSchema, state: objectSchema });

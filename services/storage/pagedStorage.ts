@@ -55,7 +55,10 @@ export function createPagedStorage(store: KeyValueStore, createId: () => string)
 
   async function deleteUnusedRows(): Promise<void> {
     const usedKeys = new Set(
-      [...collections.values()].flatMap(({ key, pages }) => [key, ...pages.map((p) => p.key)]),
+      [...collections.values()].flatMap(({ key, pages }) => [
+        key,
+        ...pages.map((page) => page.key),
+      ]),
     );
     const unusedKeys = [...rowKeys].filter((key) => !usedKeys.has(key));
     if (unusedKeys.length > 0) await store.multiRemove(unusedKeys);

@@ -43,7 +43,7 @@ export function createStateStorage({
     });
   }
 
-  /** Without `state`, retries the last save. Saves requested during a write are folded into one. */
+  /** Without `state`, retries the last save. Saves requested during a write are coalesced. */
   function saveState(state?: object): Promise<void> {
     // redux-persist reuses and mutates the object that it passes in.
     if (state) unsavedState = { ...state };

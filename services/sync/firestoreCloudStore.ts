@@ -36,7 +36,7 @@ const CURSOR_OVERLAP_MS = 5_000;
 /** The SDK's own retries would sleep through a reconnect, so the caller retries instead. */
 const SINGLE_ATTEMPT = { maxAttempts: 1 };
 
-/** The errors of a transaction whose read was overtaken by another device's write. */
+/** The errors of a transaction whose read was invalidated by another device's write. */
 const CONTENTION_CODES = ["aborted", "already-exists", "failed-precondition"];
 
 /** Clients never delete, so a document that leaves a query is not a change to merge. */

@@ -12,7 +12,7 @@ export interface RetryingListener {
   stop(): void;
 }
 
-/** An error ends a Firestore listener for good, so this attaches a new one after the backoff. */
+/** An error ends a Firestore listener permanently, so this attaches a new one after the backoff. */
 export function startRetryingListener<Snapshot>(
   attach: (callbacks: ListenerCallbacks<Snapshot>) => Unsubscribe,
   { onSnapshot, onError }: ListenerCallbacks<Snapshot>,

@@ -10,7 +10,7 @@ export interface SyncTask {
 }
 
 export interface TaskQueue {
-  /** One task per key runs at a time. Tasks added meanwhile are folded into one more run. */
+  /** One task per key runs at a time. Tasks added meanwhile are coalesced into one more run. */
   add(task: SyncTask): void;
   /** Runs the failed tasks now, instead of after the backoff. */
   retryFailed(): void;

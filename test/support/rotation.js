@@ -43,7 +43,8 @@ export function findFaults(night, games) {
       freeTimes.set(id, game.end);
     }
     for (const id of game.called) {
-      if (isPresent(id, game.start) && !playerIds.includes(id)) addFault(`${id} was promised`);
+      if (isPresent(id, game.start) && !playerIds.includes(id))
+        addFault(`${id} was on Up first but did not play`);
     }
     for (const lock of night.locks.filter((ids) => ids.some((id) => playerIds.includes(id)))) {
       const isActive = lock.every((id) => isPresent(id, game.start));

@@ -9,7 +9,7 @@ interface ByeCriteria {
   round: number;
   /** The stamp at which the round's first match started, if one has. */
   roundStartStamp: Stamp | undefined;
-  promisedIds: PlayerId[];
+  requiredIds: PlayerId[];
   /** Breaks ties between players who are equally due a bye. */
   isPreferredBye: (player: Candidate) => boolean;
 }
@@ -30,18 +30,18 @@ function hasJoinedAfter({ priority }: Candidate, stamp: Stamp | undefined): bool
  * among equals a bye goes to the back of the queue.
  */
 export function removeByes(units: Unit[], criteria: ByeCriteria): Unit[] {
-  const { round, roundStartStamp, promisedIds, isPreferredBye } = criteria;
+  const { round, roundStartStamp, requiredIds, isPreferredBye } = criteria;
   let byeCount = units.flat().length % PLAYERS_PER_MATCH;
   if (byeCount === 0) return units;
   const byeOrder = sortBy(
-    units.filter((unit) => !promisedIds.includes(unit[0].id)),
+    units.filter((unit) => !requiredIds.includes(unit[0].id)),
     (unit) => hasJoinedAfter(unit[0], roundStartStamp),
     (unit) => countRoundsSinceBye(unit[0], round),
     (unit) => unit[0].matches.length,
     (unit) => isPreferredBye(unit[0]),
   ).reverse();
-  // An odd number of promised players needs one more single to play.
-  const needsSingle = promisedIds.length % PLAYERS_PER_TEAM !== 0;
+  // An odd number of required players needs one more single to play.
+  const needsSingle = requiredIds.length % PLAYERS_PER_TEAM !== 0;
   const neededUnit = needsSingle && byeOrder.findLast((unit) => unit.length === 1);
   const byes = new Set<Unit>();
   for (const unit of byeOrder) {

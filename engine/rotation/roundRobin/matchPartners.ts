@@ -18,22 +18,22 @@ const MAX_BACKTRACK_STEPS = 1000;
 
 /**
  * Prices a partnership by how far it is ahead of each player's least frequent partner among
- * `players`. Once someone has had them all, a second lap is therefore free.
+ * `players`. Once someone has had them all, a second cycle is therefore free.
  */
 export function createPairCost(players: Candidate[]): PairCost {
-  const lapCounts = new Map<Candidate, number>();
-  const getLapCount = (player: Candidate) => {
+  const cycleCounts = new Map<Candidate, number>();
+  const getCycleCount = (player: Candidate) => {
     if (player.matches.length < players.length - 1) return 0;
-    let lapCount = lapCounts.get(player);
-    if (lapCount === undefined) {
+    let cycleCount = cycleCounts.get(player);
+    if (cycleCount === undefined) {
       const others = players.filter((other) => other !== player);
-      lapCount = Math.min(...others.map((other) => getEncounter(player, other).partnerCount));
-      lapCounts.set(player, lapCount);
+      cycleCount = Math.min(...others.map((other) => getEncounter(player, other).partnerCount));
+      cycleCounts.set(player, cycleCount);
     }
-    return lapCount;
+    return cycleCount;
   };
   return (first, second) =>
-    2 * getEncounter(first, second).partnerCount - getLapCount(first) - getLapCount(second);
+    2 * getEncounter(first, second).partnerCount - getCycleCount(first) - getCycleCount(second);
 }
 
 /** Pairs an even number of `players` at the lowest cost, preferring those adjacent in the list. */

@@ -16,12 +16,12 @@ import { getScheduledPairs } from "./schedule";
 interface RoundRequest {
   courtCount: number;
   /** The players whom "Up first" names. They get no bye. */
-  promisedIds: PlayerId[];
-  /** Pairs the promised players among themselves, so that they fit on one card. */
-  shouldGroupPromised: boolean;
+  requiredIds: PlayerId[];
+  /** Pairs the required players among themselves, so that they fit on one card. */
+  shouldGroupRequired: boolean;
 }
 
-/** The matches of a round that are still to be dealt, as teams. */
+/** The matches of a round that are still to be scheduled, as teams. */
 interface RoundPlan {
   round: number;
   pairs: Pair[];
@@ -37,14 +37,14 @@ function getLastRound(player: Candidate): number {
   return player.matches[player.matches.length - 1]?.selection.round ?? 0;
 }
 
-/** The latest round while four of its players are still to be dealt, and otherwise the next. */
-function findOpenRound(players: Candidate[], promisedIds: PlayerId[]) {
+/** The latest round while four of its players are still to be scheduled, and otherwise the next. */
+function findOpenRound(players: Candidate[], requiredIds: PlayerId[]) {
   const round = Math.max(1, ...players.map(getLastRound));
   const units = groupIntoUnits(players.filter((player) => getLastRound(player) < round));
   const remainingIds = getIds(units.flat());
   const isOpen =
     remainingIds.length >= PLAYERS_PER_MATCH &&
-    promisedIds.every((id) => remainingIds.includes(id));
+    requiredIds.every((id) => remainingIds.includes(id));
   return isOpen ? { round, units } : { round: round + 1, units: groupIntoUnits(players) };
 }
 
@@ -65,10 +65,10 @@ function getSchedule({ players }: Roster, round: number, courtCount: number): Pa
   return getScheduledPairs(singles, players.length % PLAYERS_PER_MATCH, round);
 }
 
-/** The promised among `singles`, with the next in the queue if their number is odd. */
-function getPromisedGroup(singles: Candidate[], promisedIds: PlayerId[]): Candidate[] {
-  const [promised, others] = partition(singles, ({ id }) => promisedIds.includes(id));
-  return [...promised, ...others.slice(0, promised.length % PLAYERS_PER_TEAM)];
+/** The required players among `singles`, with the next in the queue if their number is odd. */
+function getRequiredGroup(singles: Candidate[], requiredIds: PlayerId[]): Candidate[] {
+  const [required, others] = partition(singles, ({ id }) => requiredIds.includes(id));
+  return [...required, ...others.slice(0, required.length % PLAYERS_PER_TEAM)];
 }
 
 /**
@@ -76,8 +76,8 @@ function getPromisedGroup(singles: Candidate[], promisedIds: PlayerId[]): Candid
  * schedule. The fixed schedule applies while it fits the roster; after that a search takes over.
  */
 export function planRound(roster: Roster, request: RoundRequest): RoundPlan {
-  const { courtCount, promisedIds, shouldGroupPromised } = request;
-  const { round, units } = findOpenRound(roster.players, promisedIds);
+  const { courtCount, requiredIds, shouldGroupRequired } = request;
+  const { round, units } = findOpenRound(roster.players, requiredIds);
   const schedule = getSchedule(roster, round, courtCount);
   const roundMatches = roster.recentMatches.filter((match) => match.selection.round === round);
   const roundStartStamp = min(roundMatches.map((match) => match.stamps.placement));
@@ -92,9 +92,9 @@ export function planRound(roster: Roster, request: RoundRequest): RoundPlan {
   }
 
   function pairPlayers(isPreferredBye: (player: Candidate) => boolean) {
-    const playingUnits = removeByes(units, { round, roundStartStamp, promisedIds, isPreferredBye });
+    const playingUnits = removeByes(units, { round, roundStartStamp, requiredIds, isPreferredBye });
     const singles = playingUnits.filter((unit) => unit.length === 1).flat();
-    const grouped = shouldGroupPromised ? getPromisedGroup(singles, promisedIds) : [];
+    const grouped = shouldGroupRequired ? getRequiredGroup(singles, requiredIds) : [];
     const pairs = [...pairSingles(grouped), ...pairSingles(difference(singles, grouped))];
     return {
       pairs: [...playingUnits.filter((unit) => unit.length === 2), ...pairs],

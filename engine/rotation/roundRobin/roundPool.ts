@@ -10,12 +10,16 @@ import { appendLineups, type Roster } from "./roster";
 
 const TEAM_COUNT = 2;
 
-/** Whether the next match to start is sure to include all of `promisedIds`. */
-function canKeepPromise(pairs: Pair[], promisedIds: PlayerId[], freeIds: Set<PlayerId>): boolean {
+/** Whether the next match to start is sure to include all of `requiredIds`. */
+function canStartWithRequired(
+  pairs: Pair[],
+  requiredIds: PlayerId[],
+  freeIds: Set<PlayerId>,
+): boolean {
   if (pairs.length <= TEAM_COUNT) return true;
-  const promisedPairs = pairs.filter((pair) => pair.some(({ id }) => promisedIds.includes(id)));
+  const requiredPairs = pairs.filter((pair) => pair.some(({ id }) => requiredIds.includes(id)));
   return (
-    promisedPairs.length <= TEAM_COUNT && promisedPairs.flat().every(({ id }) => freeIds.has(id))
+    requiredPairs.length <= TEAM_COUNT && requiredPairs.flat().every(({ id }) => freeIds.has(id))
   );
 }
 
@@ -35,11 +39,11 @@ export function getRoundPool(
   const freeIds = new Set(getIds(pool.players));
   const players = appendLineups(roster.players, earlierLineups);
   const freeFirst = { ...roster, players: partition(players, ({ id }) => freeIds.has(id)).flat() };
-  const promisedIds = openCard ? getPlayerIds(openCard) : [];
-  const request = { courtCount: pool.courtCount, promisedIds, shouldGroupPromised: false };
+  const requiredIds = openCard ? getPlayerIds(openCard) : [];
+  const request = { courtCount: pool.courtCount, requiredIds, shouldGroupRequired: false };
   let plan = planRound(freeFirst, request);
-  if (!canKeepPromise(plan.pairs, promisedIds, freeIds)) {
-    plan = planRound(freeFirst, { ...request, shouldGroupPromised: true });
+  if (!canStartWithRequired(plan.pairs, requiredIds, freeIds)) {
+    plan = planRound(freeFirst, { ...request, shouldGroupRequired: true });
   }
 
   const partnerIds = new Map<PlayerId, PlayerId>();

@@ -30,8 +30,8 @@ function getPartnerAroundByes(seat: number, roundIndex: number, size: ScheduleSi
 }
 
 /**
- * Where `byeCount` divides `seatCount`, the same groups sit out together on every lap of the ring.
- * Opposite groups then partner each other, offset by one more seat on each lap.
+ * Where `byeCount` divides `seatCount`, the same groups sit out together in every cycle.
+ * Opposite groups then partner each other, offset by one more seat in each cycle.
  */
 function getPartnerAcrossGroups(seat: number, roundIndex: number, size: ScheduleSize) {
   const groupSize = size.byeCount;
@@ -40,8 +40,11 @@ function getPartnerAcrossGroups(seat: number, roundIndex: number, size: Schedule
   const group = Math.floor(seat / groupSize);
   if (group === byeGroup) return null;
   const partnerGroup = modulo(2 * byeGroup - group, groupCount);
-  const lap = Math.floor(roundIndex / groupCount);
-  return partnerGroup * groupSize + modulo(seat + (group < partnerGroup ? lap : -lap), groupSize);
+  const cycleIndex = Math.floor(roundIndex / groupCount);
+  return (
+    partnerGroup * groupSize +
+    modulo(seat + (group < partnerGroup ? cycleIndex : -cycleIndex), groupSize)
+  );
 }
 
 function getPartnerSeat(seat: number, roundIndex: number, size: ScheduleSize): number | null {

@@ -52,20 +52,20 @@ function restoreRotationCards(
   calledIds: PlayerId[],
   stamp: Stamp,
 ): SessionState {
-  const dealtMatches = [...matches, ...getRotationCards(state)];
-  const calledMatch = dealtMatches.find(
+  const rotationMatches = [...matches, ...getRotationCards(state)];
+  const calledMatch = rotationMatches.find(
     (match) => calledIds.length > 0 && calledIds.every((id) => getPlayerIds(match).includes(id)),
   );
   if (!calledMatch && matches.length === 0) return state;
 
-  const clearedState = discardMatches(state, dealtMatches, stamp);
+  const clearedState = discardMatches(state, rotationMatches, stamp);
   const buildCards = (lineup: Lineup | undefined, queuePos: number) =>
     lineup ? [buildRotationMatch(clearedState, lineup, createQueuePlacement(queuePos), stamp)] : [];
   const hadOpenSeats = calledMatch && calledIds.length < PLAYERS_PER_MATCH;
   const upFirst = hadOpenSeats
     ? { teamA: calledIds, teamB: [], selection: calledMatch.selection }
     : calledMatch;
-  const upNext = dealtMatches.find(
+  const upNext = rotationMatches.find(
     (match) => match !== calledMatch && match.selection.reason === "manual",
   );
   return putMatches(clearedState, [
@@ -74,7 +74,7 @@ function restoreRotationCards(
   ]);
 }
 
-/** Reverts what the finish of `match` set off, except matches that have points by now. */
+/** Reverts the effects of the finish of `match`, except matches that have points by now. */
 function revertFinishEffects(
   state: SessionState,
   match: FinishedMatch,

@@ -128,7 +128,7 @@ describe("a called-off match", () => {
     expect(getCardIds(driver)).toEqual(listPlayers(4, 9));
   });
 
-  test.each(MODES)("%s: is not dealt again at once, even with only four players", (mode) => {
+  test.each(MODES)("%s: is not scheduled again at once, even with only four players", (mode) => {
     const driver = createSessionDriver({ mode, players: ["a 5 M", "b 4 M", "c 3 F", "d 2 F"] });
     const match = driver.getCourtMatch();
     driver.runCommand("callOffMatch", { matchId: match.id });

@@ -5,7 +5,7 @@ import { createSessionDriver, describeBoard, getSortedPlayerIds } from "../../su
 const COURT_1 = { courtId: "court-1" };
 
 describe("filling courts", () => {
-  test("nothing is dealt before play starts", () => {
+  test("no match is built before play starts", () => {
     const driver = createSessionDriver({ players: 8, isPlayStarted: false });
     expect(driver.state.liveMatches).toEqual({});
   });
@@ -31,7 +31,7 @@ describe("filling courts", () => {
     expect(driver.getCourtMatch(2).id).toBe(id);
   });
 
-  test("two devices that deal the same match give it the same id", () => {
+  test("two devices that build the same match give it the same id", () => {
     const [first, second] = [1, 2].map(() => createSessionDriver({ players: 4 }));
     expect(first.getCourtMatch().id).toBe(second.getCourtMatch().id);
   });

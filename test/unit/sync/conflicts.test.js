@@ -137,7 +137,7 @@ describe("one player in two matches", () => {
   });
 });
 
-test("counters: a game finished on each device counts twice", async () => {
+test("a different game finished on each device adds two games waited", async () => {
   const { ana, ben, syncBoth } = await createOfflinePair({ players: 20, courts: 2 });
   const lastPlayerId = getAvailableIds(ana.getSession()).at(-1);
   ana.finishCourt(1);
@@ -271,7 +271,7 @@ test("End against late results: they merge, and nothing starts", async () => {
   expect(state.liveMatches).toEqual({});
 });
 
-test("repair ping-pong: a conflict takes one push from each device", async () => {
+test("repairing a conflict takes one push from each device", async () => {
   const { ana, ben, syncBoth, cloud } = await createOfflinePair();
   fillSameCourt(ana, ben, 2);
   const { writeCount } = cloud;

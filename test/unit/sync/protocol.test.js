@@ -39,7 +39,7 @@ describe("pushing", () => {
     expect(countResults(ben)).toBe(1);
   });
 
-  test("score taps are folded into one push", async () => {
+  test("score taps are coalesced into one push", async () => {
     const { writeCount } = cloud;
 
     for (let tapCount = 0; tapCount < 4; tapCount += 1) {
