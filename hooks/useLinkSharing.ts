@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useSessionId } from "@/context/SessionContext";
-import { getErrorCode, isRetryableError } from "@/lib/firebase/errors";
 import type { FirebaseConnection } from "@/lib/firebase/types";
 import { subscribeToResume } from "@/lib/network";
 import { selectReplacedSessions, shareLink, stopLink } from "@/services/liveLink/linkThunks";
 
+import { describeRequestError } from "@/services/requestErrors";
 import { usePendingAction } from "./usePendingAction";
 import { useSessionLink } from "./useSessionLink";
 import { useAppDispatch, useAppSelector } from "./useStore";
@@ -14,11 +14,7 @@ const LINK_ACTIONS = { share: shareLink, stop: stopLink };
 
 type LinkAction = keyof typeof LINK_ACTIONS;
 
-function describeLinkError(error: unknown): string {
-  if (isRetryableError(error)) return "Can't reach the server. Check your connection.";
-  if (getErrorCode(error) === "resource-exhausted") return "Too many tries. Wait a few minutes.";
-  return "The server refused the request. Try again later.";
-}
+const REFUSAL_MESSAGES = { "resource-exhausted": "Too many tries. Wait a few minutes." };
 
 /** Shares the enclosing session on mount, unless that would stop another active session's link. */
 export function useLinkSharing(firebase: FirebaseConnection) {
@@ -37,7 +33,7 @@ export function useLinkSharing(firebase: FirebaseConnection) {
       try {
         await dispatch(LINK_ACTIONS[action](firebase, sessionId));
       } catch (error) {
-        setFailure({ action, message: describeLinkError(error) });
+        setFailure({ action, message: describeRequestError(error, REFUSAL_MESSAGES) });
       }
     });
 

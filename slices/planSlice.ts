@@ -4,9 +4,10 @@ import type { Entitlement } from "@/types/cloud";
 import type { Timestamp } from "@/types/records";
 import type { Plan } from "@/types/session";
 
+import { DAY_MS } from "@/utils/time";
 import { accountDeleted, type AccountState } from "./accountSlice";
 
-const OFFLINE_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
+const OFFLINE_GRACE_MS = 3 * DAY_MS;
 
 interface PlanState {
   /** The app store's last answer. It counts only while signed out. */

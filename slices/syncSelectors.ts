@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { isFeatureAllowed } from "@/engine/plan/limits";
-import { hasUnsentChanges, hasUnsentRecords } from "@/engine/records/unsentChanges";
+import { hasUnsentChanges, hasUnsentRecords } from "@/engine/sync/unsentRecords";
 import type { SessionId, Timestamp } from "@/types/records";
 import type { SessionCloudState } from "@/types/session";
 

@@ -1,7 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import isEqual from "lodash/isEqual";
 import orderBy from "lodash/orderBy";
-import deburr from "lodash/deburr";
 import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
 import { isFeatureAllowed } from "@/engine/plan/limits";
@@ -9,6 +8,7 @@ import { getSessionSummary } from "@/engine/session/summary";
 import type { SessionId } from "@/types/records";
 import type { SessionState, SessionSummary } from "@/types/session";
 import type { OwnerKey, Workspace } from "@/types/workspace";
+import { foldCaseAndAccents } from "@/utils/text";
 import { selectIsPlanKnown, selectPlan } from "./planSlice";
 import type { RootState } from "./rootReducer";
 import { createWorkspace, LOCAL_OWNER_KEY } from "./workspaceSlice";
@@ -31,7 +31,7 @@ export function selectPlayers(state: RootState): Workspace["players"] {
 export const selectSavedPlayers = createSelector([selectPlayers], (players) =>
   sortBy(
     Object.values(players).filter((player) => player.deletedAt === null),
-    (player) => deburr(player.name).toLowerCase(),
+    (player) => foldCaseAndAccents(player.name),
   ),
 );
 

@@ -22,3 +22,15 @@ export interface QueueCard<T extends BoardMatch = BoardMatch> {
   /** The match's players who are on a court, on a break or checked out. */
   unavailableIds: PlayerId[];
 }
+
+/** A name split for narrow layouts. `prefix + discriminator + suffix` equals `text`. */
+export interface DisplayName {
+  text: string;
+  /** May be clipped. It is the whole name when no other name begins the same way. */
+  prefix: string;
+  /** The part that tells this player from the others. It must never be clipped. */
+  discriminator: string;
+  /** May be clipped. */
+  suffix: string;
+  spoken: string;
+}

@@ -1,4 +1,4 @@
-import type { DisplayName } from "@/engine/roster/displayNames";
+import type { DisplayName } from "@/types/board";
 import type { PlayerId } from "@/types/records";
 
 export type PlayerNames = Record<PlayerId, DisplayName>;

@@ -4,7 +4,6 @@ import { PlayerName } from "@/components/match/PlayerName";
 import { Text } from "@/components/ui/Text";
 import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
-import type { DisplayName } from "@/engine/roster/displayNames";
 import {
   describeWinLoss,
   formatPointDifference,
@@ -13,6 +12,7 @@ import {
 } from "@/engine/stats/formatStats";
 import type { LeaderboardRow } from "@/engine/stats/leaderboard";
 
+import type { DisplayName } from "@/types/board";
 import { tableStyles, type TableLayout } from "./tableLayout";
 
 interface TableRowProps {

@@ -2,7 +2,7 @@ import type { ComponentProps } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
-import type { DisplayName } from "@/engine/roster/displayNames";
+import type { DisplayName } from "@/types/board";
 
 interface PlayerNameProps extends Omit<ComponentProps<typeof Text>, "children"> {
   name: DisplayName;

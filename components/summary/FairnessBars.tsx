@@ -4,9 +4,9 @@ import { PlayerName } from "@/components/match/PlayerName";
 import { Text } from "@/components/ui/Text";
 import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
-import type { DisplayName } from "@/engine/roster/displayNames";
 import type { FairnessRow } from "@/engine/stats/fairness";
 
+import type { DisplayName } from "@/types/board";
 import type { MeasureRange } from "./fairnessMeasures";
 
 interface FairnessBarsProps {

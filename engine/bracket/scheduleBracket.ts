@@ -6,6 +6,7 @@ import { isCheckedIn } from "@/engine/session/attendance";
 import { buildMatch } from "@/engine/session/buildMatch";
 import { findConflictingItems } from "@/engine/session/findConflictingItems";
 import { createQueuePlacement, discardMatches } from "@/engine/session/placement";
+import { getQueuePositions } from "@/engine/session/queue";
 import type { Bracket, Match, Selection, Stamp } from "@/types/records";
 import type { EngineContext, SessionState } from "@/types/session";
 import { getFixtureKey, isTeamIndex } from "./fixture";
@@ -91,10 +92,7 @@ export function scheduleBracket(state: SessionState, { stamp }: EngineContext): 
   const progress = getBracketProgress(nextState);
   if (!progress) return nextState;
 
-  const positions = Object.values(state.liveMatches).map(
-    ({ placement }) => placement.queuePos ?? 0,
-  );
-  const firstPosition = Math.max(0, ...positions) + 1;
+  const firstPosition = Math.max(0, ...getQueuePositions(state)) + 1;
   const matches = findFixturesToQueue(nextState, progress).map((fixture, offset) =>
     buildBracketMatch(nextState, progress.bracket, fixture, firstPosition + offset, stamp),
   );

@@ -2,6 +2,7 @@ import sortBy from "lodash/sortBy";
 
 import { getFinishedMatches } from "@/engine/records/history";
 import { getMatchStatus } from "@/engine/records/match";
+import { getSessionStatus } from "@/engine/records/session";
 import { getLevel } from "@/engine/rotation/level";
 import { getQueueStanding } from "@/engine/rotation/priority";
 import { getTier } from "@/engine/rotation/tiers";
@@ -26,7 +27,7 @@ function serializeSession(session: Session) {
     targetScore: session.targetScore,
     winBy: session.winBy,
     matchMinutes: session.matchMinutes,
-    status: session.endedAt === null ? "active" : "ended",
+    status: getSessionStatus(session),
     startedAt: formatTimestamp(session.startedAt),
     endedAt: formatTimestamp(session.endedAt),
   };

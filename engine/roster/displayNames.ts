@@ -1,22 +1,10 @@
-import deburr from "lodash/deburr";
 import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 
 import { memoizeByIdentity } from "@/engine/memoizeByIdentity";
-import type { BoardPlayer } from "@/types/board";
+import type { BoardPlayer, DisplayName } from "@/types/board";
 import type { PlayerId } from "@/types/records";
-
-/** A name split for narrow layouts. `prefix + discriminator + suffix` equals `text`. */
-export interface DisplayName {
-  text: string;
-  /** May be clipped. It is the whole name when no other name begins the same way. */
-  prefix: string;
-  /** The part that tells this player from the others. It must never be clipped. */
-  discriminator: string;
-  /** May be clipped. */
-  suffix: string;
-  spoken: string;
-}
+import { foldCaseAndAccents } from "@/utils/text";
 
 type NamedPlayers = Record<PlayerId, BoardPlayer>;
 
@@ -55,13 +43,9 @@ function buildDisplayNames(sessionPlayers: NamedPlayers): Record<PlayerId, Displ
   return displayNames;
 }
 
-function foldName(name: string): string {
-  return deburr(name).toLowerCase();
-}
-
 function toComparableName(id: PlayerId, name: string): ComparableName {
   const characters = name.match(/\P{M}\p{M}*/gu) ?? [];
-  return { id, characters, folded: characters.map(foldName) };
+  return { id, characters, folded: characters.map(foldCaseAndAccents) };
 }
 
 /**
@@ -70,7 +54,7 @@ function toComparableName(id: PlayerId, name: string): ComparableName {
  */
 function numberEqualNames(players: BoardPlayer[]): ComparableName[] {
   const isAbsent = (player: BoardPlayer) => player.attendance.status === "checkedOut";
-  return Object.values(groupBy(players, ({ name }) => foldName(name))).flatMap((group) =>
+  return Object.values(groupBy(players, ({ name }) => foldCaseAndAccents(name))).flatMap((group) =>
     sortBy(group, isAbsent, "id").map((player, index, [, second]) => {
       const isOnlyOne = !second || (!isAbsent(player) && isAbsent(second));
       return toComparableName(player.id, isOnlyOne ? player.name : `${player.name} (${index + 1})`);

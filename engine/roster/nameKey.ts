@@ -1,11 +1,9 @@
-import deburr from "lodash/deburr";
-
 import { memoizeByIdentity } from "@/engine/memoizeByIdentity";
+import { foldCaseAndAccents } from "@/utils/text";
 
 /** Names with the same key count as equal, because they sound the same when called. */
 export function getNameKey(name: string): string {
-  return deburr(name.normalize("NFC"))
-    .toLowerCase()
+  return foldCaseAndAccents(name.normalize("NFC"))
     .replace(/['’]/g, "")
     .replace(/[\s.,-]+/g, " ")
     .trim();

@@ -7,7 +7,7 @@ export function isCheckedIn(source: RosterSource, playerId: PlayerId): boolean {
   return source.sessionPlayers[playerId]?.attendance.status === "checkedIn";
 }
 
-/** The count that the free limit applies to. A player on a break keeps their spot. */
+/** The count that the free limit applies to. It includes players on a break. */
 export function getPresentCount(source: RosterSource): number {
   return Object.values(source.sessionPlayers).filter(
     (player) => player.attendance.status !== "checkedOut",

@@ -1,6 +1,7 @@
 import range from "lodash/range";
 import { parseInput } from "@/engine/parseInput";
 import { assertFeatureAllowed, FREE_COURT_LIMIT } from "@/engine/plan/limits";
+import { createEmptySessionState } from "@/engine/records/session";
 import { createRecord, putRecords } from "@/engine/records/writeRecord";
 import type { SessionId, SessionSettings } from "@/types/records";
 import type { EngineContext, SessionState } from "@/types/session";
@@ -32,14 +33,9 @@ export function createSession(
     bracket: null,
   };
   const courts = range(1, courtCount + 1).map((order) => createCourt(order, stamp));
+  const session = createRecord(input.id, fields, stamp);
   return {
-    session: createRecord(input.id, fields, stamp),
-    sessionPlayers: {},
+    ...createEmptySessionState({ session, sharedUntil: null }),
     courts: putRecords({}, courts),
-    partnerLocks: {},
-    liveMatches: {},
-    pastMatches: [],
-    discardedMatches: {},
-    cloud: { cursor: 0, sharedUntil: null },
   };
 }

@@ -5,6 +5,7 @@ import { isTimeUp } from "@/engine/scoring/score";
 import type { CourtId, Match, Placement, Session, Stamp } from "@/types/records";
 import type { EngineContext, SessionState } from "@/types/session";
 import { MINUTE_MS } from "@/utils/time";
+import { getQueuePositions } from "./queue";
 
 const EMPTY_PLACEMENT: Omit<Placement, "state"> = {
   courtId: null,
@@ -61,10 +62,8 @@ export function returnMatchToQueue(
   match: Match,
   context: EngineContext,
 ): SessionState {
-  const positions = Object.values(state.liveMatches).map(
-    ({ placement }) => placement.queuePos ?? 0,
-  );
-  const placement = { ...createQueuePlacement(Math.min(0, ...positions) - 1), isReturned: true };
+  const queuePos = Math.min(0, ...getQueuePositions(state)) - 1;
+  const placement = { ...createQueuePlacement(queuePos), isReturned: true };
   // An expired clock is kept: with a new one, the match's time-up score would be refused.
   if (isTimeUp(match.placement, context.now)) {
     placement.startedAt = match.placement.startedAt;

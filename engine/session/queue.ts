@@ -32,6 +32,10 @@ export function getQueuedMatches<T extends BoardMatch>(source: MatchSource<T>): 
   );
 }
 
+export function getQueuePositions(source: MatchSource): number[] {
+  return Object.values(source.liveMatches).map(({ placement }) => placement.queuePos ?? 0);
+}
+
 /** A match with an absent player reserves nobody, so that the other three can play meanwhile. */
 function getReservedIds(source: QueueSource, match: BoardMatch): PlayerId[] {
   const playerIds = getPlayerIds(match);

@@ -1,4 +1,5 @@
 import { getMatchStatus } from "@/engine/records/match";
+import { getSessionStatus } from "@/engine/records/session";
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
 import type { SessionPush } from "@/types/cloud";
 import type { SyncedRecord, Timestamp } from "@/types/records";
@@ -22,7 +23,7 @@ export function encodePush(state: SessionState, ownerId: string, now: Timestamp)
     session: {
       ...encode(state.session),
       ...getQueueDigest(state),
-      status: state.session.endedAt === null ? "active" : "ended",
+      status: getSessionStatus(state.session),
       updatedAt: now,
     },
     sessionPlayers: records.sessionPlayers.map(encode),

@@ -4,7 +4,6 @@ import { memoizeByIdentity } from "@/engine/memoizeByIdentity";
 import type { Match, MatchId } from "@/types/records";
 import type { SessionCloudState, SessionState } from "@/types/session";
 
-import type { SessionListing } from "./decodeDocuments";
 import { mergeMatch, mergeRecord, mergeRecords } from "./mergeRecord";
 import { putSessionRecords, type SessionRecords } from "./sessionRecords";
 
@@ -33,20 +32,6 @@ export function mergeSession(state: SessionState, remote: SessionRecords): Sessi
     partnerLocks: mergeRecords(state.partnerLocks, remote.partnerLocks),
     matches: changedMatches,
   });
-}
-
-/** The state into which a session that exists only in the cloud is merged. */
-export function createEmptySessionState({ session, sharedUntil }: SessionListing): SessionState {
-  return {
-    session,
-    sessionPlayers: {},
-    courts: {},
-    partnerLocks: {},
-    liveMatches: {},
-    pastMatches: [],
-    discardedMatches: {},
-    cloud: { cursor: 0, sharedUntil },
-  };
 }
 
 export function updateCloudState(

@@ -11,6 +11,15 @@ export const filterUnsent = memoizeByIdentity((collection: Collection<SyncedReco
   Object.values(collection).filter((record) => record.syncState !== "clean"),
 ) as <T extends SyncedRecord>(collection: Collection<T>) => T[];
 
+export function hasUnsentRecords(collection: Collection<SyncedRecord>): boolean {
+  return filterUnsent(collection).length > 0;
+}
+
+export function hasUnsentChanges(state: SessionState): boolean {
+  const { session, cloud: _cloud, ...collections } = state;
+  return session.syncState !== "clean" || Object.values(collections).some(hasUnsentRecords);
+}
+
 export function getUnsentRecords(state: SessionState): SessionRecords {
   return {
     session: state.session.syncState === "clean" ? null : state.session,

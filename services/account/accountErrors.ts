@@ -1,9 +1,10 @@
-import { getErrorCode, isRetryableError } from "@/lib/firebase/errors";
+import { getErrorCode } from "@/lib/firebase/errors";
+import { describeRequestError } from "@/services/requestErrors";
 
 // Which of these a project returns depends on its enumeration protection, so they read the same.
 const CREDENTIAL_ERROR_CODES = ["invalid-credential", "wrong-password", "user-not-found"];
 
-const MESSAGES: Record<string, string> = {
+const REFUSAL_MESSAGES: Record<string, string> = {
   "email-already-in-use": "That e-mail address already has an account. Sign in instead.",
   "invalid-email": "Enter a valid e-mail address.",
   "weak-password": "Choose a stronger password.",
@@ -18,6 +19,5 @@ export function isCredentialError(error: unknown): boolean {
 
 export function describeAccountError(error: unknown): string {
   if (isCredentialError(error)) return "The e-mail address or password is wrong.";
-  if (isRetryableError(error)) return "Can't reach the server. Check your connection.";
-  return MESSAGES[getErrorCode(error)] ?? "The server refused the request. Try again later.";
+  return describeRequestError(error, REFUSAL_MESSAGES);
 }

@@ -12,15 +12,15 @@ import {
 } from "firebase/firestore";
 import * as v from "valibot";
 
-import type { LiveBoard } from "@/types/liveLink";
-import type { SessionId } from "@/types/records";
-
 import {
   boardCourtSchema,
   boardMatchSchema,
   boardPlayerSchema,
   boardSessionSchema,
-} from "./boardSchemas";
+} from "@/engine/link/boardSchemas";
+import type { LiveBoard } from "@/types/liveLink";
+import type { SessionId } from "@/types/records";
+
 import type { BoardObserver } from "./spectatorClient.types";
 
 export { signInWithCustomToken } from "firebase/auth";

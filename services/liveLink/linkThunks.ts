@@ -1,5 +1,6 @@
 import { isShared } from "@/engine/link/isShared";
 import { isFeatureAllowed } from "@/engine/plan/limits";
+import { updateCloudState } from "@/engine/sync/mergeSession";
 import { getErrorCode } from "@/lib/firebase/errors";
 import type { FirebaseConnection } from "@/lib/firebase/types";
 import { selectPlan } from "@/slices/planSlice";
@@ -8,10 +9,10 @@ import { selectOwnerKey, selectSession, selectWorkspace } from "@/slices/workspa
 import type { AppThunk, RootState } from "@/store";
 import type { Session, SessionId, Timestamp } from "@/types/records";
 import type { OwnerKey } from "@/types/workspace";
-import { MINUTE_MS } from "@/utils/time";
+import { HOUR_MS } from "@/utils/time";
 
 /** Half of a link's lifetime, so that a renewal survives hours without signal. */
-const RENEWAL_MARGIN_MS = 6 * 60 * MINUTE_MS;
+const RENEWAL_MARGIN_MS = 6 * HOUR_MS;
 
 /** The server refuses a code that another session holds or that was stopped before. */
 const isCodeRefusal = (error: unknown) => getErrorCode(error) === "already-exists";
@@ -25,10 +26,7 @@ function saveSharedUntil(
     // The session can be archived or deleted while a request is in flight.
     if (!selectWorkspace(getState(), ownerKey).sessions[sessionId]) return;
     dispatch(
-      updateSession(ownerKey, sessionId, (state) => ({
-        ...state,
-        cloud: { ...state.cloud, sharedUntil },
-      })),
+      updateSession(ownerKey, sessionId, (state) => updateCloudState(state, { sharedUntil })),
     );
   };
 }

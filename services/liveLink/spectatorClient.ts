@@ -1,6 +1,6 @@
+import { parseSnapshot } from "@/engine/link/boardSchemas";
 import type { FirebaseConnection } from "@/lib/firebase/types";
 
-import { parseSnapshot } from "./boardSchemas";
 import type { SpectatorClient } from "./spectatorClient.types";
 
 export function createSpectatorClient(firebase: FirebaseConnection): SpectatorClient {

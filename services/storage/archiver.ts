@@ -1,6 +1,6 @@
 import { createListenerMiddleware } from "@reduxjs/toolkit";
-import { hasUnsentChanges } from "@/engine/records/unsentChanges";
 import { getSessionSummary } from "@/engine/session/summary";
+import { hasUnsentChanges } from "@/engine/sync/unsentRecords";
 import type { RootState } from "@/slices/rootReducer";
 import { archiveFailed } from "@/slices/storageSlice";
 import { selectOwnerKey, selectWorkspace } from "@/slices/workspaceSelectors";

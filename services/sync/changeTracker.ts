@@ -1,5 +1,5 @@
-import { hasUnsentChanges, hasUnsentRecords } from "@/engine/records/unsentChanges";
 import { isScoreOnlyChange } from "@/engine/sync/compareSessions";
+import { hasUnsentChanges, hasUnsentRecords } from "@/engine/sync/unsentRecords";
 import { createWorkspace } from "@/slices/workspaceSlice";
 import type { SessionId } from "@/types/records";
 import type { SessionState } from "@/types/session";

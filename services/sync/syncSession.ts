@@ -1,12 +1,11 @@
 import once from "lodash/once";
 
-import { hasUnsentChanges } from "@/engine/records/unsentChanges";
+import { createEmptySessionState } from "@/engine/records/session";
 import { hasRepairedMatch } from "@/engine/sync/compareSessions";
 import { decodeSessionChanges, decodeSessionListings } from "@/engine/sync/decodeDocuments";
 import { encodePush } from "@/engine/sync/encodeDocuments";
-import { createEmptySessionState } from "@/engine/sync/mergeSession";
 import { preparePush } from "@/engine/sync/preparePush";
-import { markSessionUnsent } from "@/engine/sync/unsentRecords";
+import { hasUnsentChanges, markSessionUnsent } from "@/engine/sync/unsentRecords";
 import type { SessionId } from "@/types/records";
 
 import type { CloudStore } from "./cloudStore.types";

@@ -1,5 +1,5 @@
+import { parseSnapshot } from "@/engine/link/boardSchemas";
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
-import { parseSnapshot } from "@/services/liveLink/boardSchemas";
 
 /** The `joinSession` snapshot of a session driver's current state. */
 export function createSnapshot({ state, now }) {

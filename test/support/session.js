@@ -6,6 +6,7 @@ import { applyCommand } from "@/engine/session/applyCommand";
 import { createSession } from "@/engine/session/createSession";
 import { findViolations } from "@/engine/session/findViolations";
 import { getMatchesOnCourt, getQueueCards } from "@/engine/session/queue";
+import { MINUTE_MS } from "@/utils/time";
 
 export const START_TIME = Date.UTC(2027, 0, 7, 19);
 export const DEFAULT_SETTINGS = {
@@ -57,7 +58,7 @@ export function createSessionDriver({
       if (violations.length > 0) throw new Error(`Illegal state after ${type}: ${violations}`);
     },
     advanceMinutes(minutes) {
-      driver.now += minutes * 60_000;
+      driver.now += minutes * MINUTE_MS;
     },
     addPlayers(descriptions, status = "checkedIn") {
       const { now, stamp } = driver.createContext();

@@ -1,11 +1,11 @@
 import maxBy from "lodash/maxBy";
 import { parse } from "papaparse";
 
+import { collapseWhitespace } from "@/utils/text";
 import { splitChatLines } from "./chatLines";
 import { isBlankValue } from "./fieldValues";
 import type { SourceLine } from "./listItem";
 import { RosterError } from "./listLimits";
-import { collapseWhitespace } from "./normalizeText";
 import { MAX_ENTRY_LENGTH } from "./parseEntry";
 import {
   type Columns,

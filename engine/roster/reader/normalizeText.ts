@@ -30,10 +30,6 @@ export function normalizeText(text: string): string {
     .trimEnd();
 }
 
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, " ").trim();
-}
-
 export function hasLetter(text: string): boolean {
   return /\p{L}/u.test(text);
 }

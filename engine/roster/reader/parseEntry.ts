@@ -1,6 +1,7 @@
+import { collapseWhitespace } from "@/utils/text";
 import { parseNoteDetails } from "./fieldValues";
 import type { Absence, PlayerDetails } from "./listItem";
-import { collapseWhitespace, EMOJI_PATTERN, hasLetter } from "./normalizeText";
+import { EMOJI_PATTERN, hasLetter } from "./normalizeText";
 import {
   findAbsence,
   isLowerCase,

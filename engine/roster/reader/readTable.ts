@@ -3,6 +3,7 @@ import isNull from "lodash/isNull";
 import omitBy from "lodash/omitBy";
 import sortBy from "lodash/sortBy";
 
+import { collapseWhitespace } from "@/utils/text";
 import { MAX_EXTERNAL_ID_LENGTH } from "../profile";
 import { NUMBER_MARKER_PATTERN } from "./chatLines";
 import type { Table, TableRow } from "./detectTable";
@@ -14,7 +15,7 @@ import {
   type ListItem,
   type PlayerDetails,
 } from "./listItem";
-import { collapseWhitespace, EMOJI_PATTERN, hasLetter } from "./normalizeText";
+import { EMOJI_PATTERN, hasLetter } from "./normalizeText";
 import { CONTACT_PATTERN, extractAsides, GUEST_PATTERN, parseEntry } from "./parseEntry";
 import { enterSection, parseSectionHeading, PLAYING_SECTION, type Section } from "./sections";
 import { type ColumnRole, type Columns, hasNameColumn, parseHeader } from "./tableColumns";

@@ -1,11 +1,9 @@
-import deburr from "lodash/deburr";
-
+import { foldCaseAndAccents } from "@/utils/text";
 import type { Absence } from "./listItem";
 
 /** Reduces text to lower-case words without accents, the form that every pattern here expects. */
 export function foldText(text: string): string {
-  return deburr(text)
-    .toLowerCase()
+  return foldCaseAndAccents(text)
     .replace(/['’]/g, "")
     .replace(/[^\p{L}\p{M}\d]+/gu, " ")
     .trim();

@@ -1,6 +1,6 @@
 import { getFirestore, type QueryDocumentSnapshot } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
-import { MINUTE_MS } from "@/utils/time";
+import { DAY_MS } from "@/utils/time";
 import { deleteCloudSession } from "../account/deleteCloudSession";
 import { collections, type Link } from "../collections";
 import { deleteSpectatorData, getOpenLinkId, UNSHARED_FIELDS } from "./sharedSession";
@@ -9,7 +9,7 @@ import { deleteSpectatorData, getOpenLinkId, UNSHARED_FIELDS } from "./sharedSes
 const BATCH_SIZE = 2;
 
 /** How long a cleared link's code stays reserved and is reported as stopped or lapsed. */
-const RETENTION_MS = 30 * 24 * 60 * MINUTE_MS;
+const RETENTION_MS = 30 * DAY_MS;
 
 /** Unshares the link's session, and returns whether its cloud copy is now locked for deletion. */
 function releaseSession({ ownerId, sessionId }: Link): Promise<boolean> {

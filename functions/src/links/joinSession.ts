@@ -1,6 +1,6 @@
 import { getAuth } from "firebase-admin/auth";
 import { HttpsError } from "firebase-functions/https";
-import { MINUTE_MS } from "@/utils/time";
+import { HOUR_MS, MINUTE_MS } from "@/utils/time";
 import { getSpectatorUid } from "../account/users";
 import { isProAccount } from "../billing/isProAccount";
 import { collections, hasBeenPushed, readDocument, type Link } from "../collections";
@@ -15,7 +15,7 @@ import { checkRateLimit, consumeRateLimit, type RateLimit } from "../requests/ra
 import { readLiveSnapshot } from "./liveSnapshot";
 import { getOpenLinkId } from "./sharedSession";
 
-const TOKEN_DURATION_MS = 2 * 60 * MINUTE_MS;
+const TOKEN_DURATION_MS = 2 * HOUR_MS;
 
 // Only unknown codes count, because a whole club joins from one Wi-Fi address.
 const MISS_LIMIT: RateLimit = { name: "unknownCode", maxCount: 20, windowMs: 10 * MINUTE_MS };

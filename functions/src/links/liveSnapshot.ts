@@ -1,34 +1,19 @@
 import type { Query } from "firebase-admin/firestore";
 import pick from "lodash/pick";
+import * as v from "valibot";
+import {
+  boardCourtSchema,
+  boardMatchSchema,
+  boardPlayerSchema,
+  boardSessionSchema,
+} from "@/engine/link/boardSchemas";
 import type { LiveSnapshot, SessionDocument } from "@/types/cloud";
 import { collections } from "../collections";
 
-// Allow-lists: a field added to a record stays out of the snapshot until it is named here.
-const SESSION_FIELDS = [
-  "id",
-  "name",
-  "mode",
-  "targetScore",
-  "matchMinutes",
-  "isLastGames",
-  "status",
-  "updatedAt",
-  "waitingIds",
-  "typicalGameMs",
-  "upFirstId",
-  "upFirstTurns",
-] as const;
-const PLAYER_FIELDS = ["id", "name", "attendance"] as const;
-const COURT_FIELDS = ["id", "label", "order", "status"] as const;
-const MATCH_FIELDS = [
-  "id",
-  "teamA",
-  "teamB",
-  "selection",
-  "fixture",
-  "placement",
-  "liveScore",
-] as const;
+const SESSION_FIELDS = v.keyof(boardSessionSchema).options;
+const PLAYER_FIELDS = v.keyof(boardPlayerSchema).options;
+const COURT_FIELDS = v.keyof(boardCourtSchema).options;
+const MATCH_FIELDS = v.keyof(boardMatchSchema).options;
 
 async function readFields<T extends object, Field extends keyof T>(
   query: Query<T>,

@@ -1,7 +1,7 @@
 import { getFirestore } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import type { Timestamp } from "@/types/records";
-import { MINUTE_MS } from "@/utils/time";
+import { HOUR_MS, MINUTE_MS } from "@/utils/time";
 import { isProAccount } from "../billing/isProAccount";
 import { collections } from "../collections";
 import { requireOrganizer, type Caller } from "../requests/callers";
@@ -13,7 +13,7 @@ import { stopLink } from "./stopSharing";
 
 type ShareRequest = RequestOf<"shareSession">;
 
-const LINK_DURATION_MS = 12 * 60 * MINUTE_MS;
+const LINK_DURATION_MS = 12 * HOUR_MS;
 
 // `already-exists` reveals that a code is in use, so unlimited calls would allow guessing codes.
 const SHARE_LIMIT: RateLimit = { name: "share", maxCount: 20, windowMs: 10 * MINUTE_MS };

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { HOUR_MS } from "@/utils/time";
 import {
   createProof,
   expectRefusal,
@@ -6,7 +7,6 @@ import {
   readDocument,
   signInOrganizer,
 } from "../support/callables";
-import { HOUR_MS } from "../support/documents";
 
 const checkEntitlement = (organizer, proof = null) => organizer.call("checkEntitlement", { proof });
 const readEntitlement = ({ uid }) => readDocument(`entitlements/${uid}`);

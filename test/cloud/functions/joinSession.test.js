@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { HOUR_MS } from "@/utils/time";
 import {
   auth,
   createClient,
@@ -11,7 +12,6 @@ import {
   signInOrganizer,
   signInSpectator,
 } from "../support/callables";
-import { HOUR_MS } from "../support/documents";
 
 const MAX_MISS_COUNT = 20;
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { RECORDED_PUSHES_COLLECTION } from "@/dev/functions/recordingPushSender";
 import { sendOnDeckAlerts } from "@/functions/src/push/sendOnDeckAlerts";
+import { HOUR_MS } from "@/utils/time";
 import {
   createShareCode,
   firestore,
@@ -10,7 +11,6 @@ import {
   signInSpectator,
   watchPlayer,
 } from "../support/callables";
-import { HOUR_MS } from "../support/documents";
 import { waitUntil } from "../support/waitUntil";
 
 test("the trigger pushes to a watcher whose player enters Up first", async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { doesUserExist, getSpectatorUid } from "@/functions/src/account/users";
+import { HOUR_MS } from "@/utils/time";
 import {
   createShareCode,
   expectRefusal,
@@ -12,7 +13,6 @@ import {
   signInSpectator,
   watchPlayer,
 } from "../support/callables";
-import { HOUR_MS } from "../support/documents";
 
 const readLinkId = async ({ paths }) => (await readDocument(paths.session)).linkId;
 

@@ -10,7 +10,7 @@ import {
   query,
   where,
 } from "firebase/firestore";
-import { HOUR_MS } from "../support/documents";
+import { HOUR_MS } from "@/utils/time";
 import {
   connectSignedOut,
   connectSpectator,

@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { collection, doc, getCountFromServer, getDoc, setDoc } from "firebase/firestore";
-import { HOUR_MS } from "../support/documents";
+import { HOUR_MS } from "@/utils/time";
 import {
   connectSignedOut,
   connectSpectator,

@@ -5,7 +5,8 @@ import { createAccount } from "@/dev/scripts/accounts";
 import { getEmulatorAdmin } from "@/dev/scripts/emulatorAdmin";
 import { LOOPBACK_HOST } from "@/dev/scripts/environment";
 import { encodeShareCode, SHARE_CODE_LENGTH } from "@/engine/link/shareCode";
-import { buildDocuments, getPaths, HOUR_MS } from "./documents";
+import { HOUR_MS } from "@/utils/time";
+import { buildDocuments, getPaths } from "./documents";
 
 const getOrigin = (emulator) => `http://${LOOPBACK_HOST}:${EMULATOR_PORTS[emulator]}`;
 

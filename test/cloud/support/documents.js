@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { HOUR_MS } from "@/utils/time";
 
 const TIME = Date.UTC(2027, 0, 8, 18);
 const STAMP = "0mxo4k2a1-device";
-
-export const HOUR_MS = 60 * 60 * 1000;
 
 /** Valid documents of each type. `syncedAt` is omitted, because each SDK has its own sentinel. */
 export function buildDocuments(ownerId, sessionId = randomUUID()) {

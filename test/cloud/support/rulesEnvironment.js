@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { doc, serverTimestamp, setLogLevel, writeBatch } from "firebase/firestore";
-import { buildDocuments, getPaths, HOUR_MS } from "./documents";
+import { HOUR_MS } from "@/utils/time";
+import { buildDocuments, getPaths } from "./documents";
 
 const LINK_ID = "K7M2P01X";
 

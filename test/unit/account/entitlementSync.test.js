@@ -4,14 +4,13 @@ import { startEntitlementSync } from "@/services/billing/entitlementSync";
 import { signedIn } from "@/slices/accountSlice";
 import { selectIsPlanKnown, selectPlan } from "@/slices/planSlice";
 import { rootReducer } from "@/slices/rootReducer";
-import { MINUTE_MS } from "@/utils/time";
+import { DAY_MS, MINUTE_MS } from "@/utils/time";
 
 jest.mock("@/lib/network", () => ({ subscribeToResume: () => () => {} }));
 jest.mock("@/services/account/loadAccountClient", () => ({
   loadAccountClient: async () => ({ subscribeToEntitlement: () => () => {} }),
 }));
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const RENEWS_AT = 30 * DAY_MS;
 const PRO = { plan: "pro", status: "active", renewsAt: RENEWS_AT, paidUntil: RENEWS_AT };
 

@@ -7,8 +7,8 @@ import {
   storeEntitlementReceived,
 } from "@/slices/planSlice";
 import { rootReducer } from "@/slices/rootReducer";
+import { DAY_MS } from "@/utils/time";
 
-const DAY_MS = 86_400_000;
 const RENEWS_AT = 100 * DAY_MS;
 const PRO = {
   plan: "pro",

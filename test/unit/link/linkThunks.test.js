@@ -3,8 +3,7 @@ import { signedIn } from "@/slices/accountSlice";
 import { createFunctionError } from "@/test/support/liveBoard";
 import { START_TIME } from "@/test/support/session";
 import { createTestDevice } from "@/test/support/store";
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from "@/utils/time";
 
 async function createOrganizer(plan = "free") {
   const clock = { now: START_TIME };

@@ -1,4 +1,4 @@
-import { parseSnapshot } from "@/services/liveLink/boardSchemas";
+import { parseSnapshot } from "@/engine/link/boardSchemas";
 import {
   createSpectatorConnection,
   INITIAL_SPECTATOR_STATE,

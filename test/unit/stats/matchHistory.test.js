@@ -2,6 +2,7 @@ import { getMatchHistory } from "@/engine/stats/matchHistory";
 import { getSessionOverview } from "@/engine/stats/overview";
 import { createDriverWithResults } from "@/test/support/results";
 import { createSessionDriver } from "@/test/support/session";
+import { MINUTE_MS } from "@/utils/time";
 
 const RESULTS = ["Ana Ben 11-7 Cy Di", "Ana Cy 11-7 Ben Di", "Ana Di 11-7 Ben Ed"];
 
@@ -45,6 +46,6 @@ describe("getSessionOverview", () => {
     const driver = createDriverWithResults(RESULTS);
     driver.advanceMinutes(600);
     driver.runCommand("endSession");
-    expect(getSessionOverview(driver.state).playTimeMs).toBe(30 * 60_000);
+    expect(getSessionOverview(driver.state).playTimeMs).toBe(30 * MINUTE_MS);
   });
 });

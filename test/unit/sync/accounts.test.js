@@ -10,9 +10,9 @@ import {
   selectEndedSessions,
   selectSavedPlayers,
 } from "@/slices/workspaceSelectors";
+import { HOUR_MS } from "@/utils/time";
 import { createSyncNetwork, OWNER } from "../../support/syncNetwork";
 
-const HOUR_MS = 3_600_000;
 let network;
 
 beforeEach(() => {

@@ -4,6 +4,7 @@ import { getLockedPartners } from "@/engine/session/partnerLocks";
 import { getAvailableIds, getUpFirstMatch } from "@/engine/session/queue";
 import { deletePlayer, editPlayers } from "@/slices/playerThunks";
 import { selectPlayers } from "@/slices/workspaceSelectors";
+import { HOUR_MS } from "@/utils/time";
 import { createOfflinePair } from "../../support/offlinePair";
 
 afterEach(() => jest.useRealTimers());
@@ -148,7 +149,7 @@ test("a different game finished on each device adds two games waited", async () 
 
 describe("clock skew", () => {
   test("a correction from a slow clock beats the result that it corrects", async () => {
-    const { ana, ben, syncBoth } = await createOfflinePair({ benClockOffsetMs: -3_600_000 });
+    const { ana, ben, syncBoth } = await createOfflinePair({ benClockOffsetMs: -HOUR_MS });
     const matchId = ana.finishCourt(1, 11, 7);
     await syncBoth();
 
@@ -158,7 +159,7 @@ describe("clock skew", () => {
   });
 
   test("a correction does not make its match the latest", async () => {
-    const { ana, ben, syncBoth } = await createOfflinePair({ benClockOffsetMs: 3_600_000 });
+    const { ana, ben, syncBoth } = await createOfflinePair({ benClockOffsetMs: HOUR_MS });
     const firstId = ana.finishCourt();
     const secondId = ana.finishCourt();
     await syncBoth();

@@ -1,14 +1,16 @@
 import { randomLcg } from "d3-random";
 import range from "lodash/range";
 import { getChainId } from "@/engine/records/match";
+import { createEmptySessionState } from "@/engine/records/session";
 import { RuleError } from "@/engine/RuleError";
 import { findViolations } from "@/engine/session/findViolations";
 import { MODES } from "@/engine/session/settings";
 import { decodeSessionChanges, decodeSessionListings } from "@/engine/sync/decodeDocuments";
-import { createEmptySessionState, mergeSession } from "@/engine/sync/mergeSession";
+import { mergeSession } from "@/engine/sync/mergeSession";
 import { addPlayerToSession, deletePlayer, editPlayers } from "@/slices/playerThunks";
 import { sessionOpened } from "@/slices/storageSlice";
 import { selectPlayers } from "@/slices/workspaceSelectors";
+import { DAY_MS, MINUTE_MS } from "@/utils/time";
 import { parseProfile } from "../../support/session";
 import { createRandomCommand } from "../../support/sessionCommands";
 import { createSyncNetwork } from "../../support/syncNetwork";
@@ -63,7 +65,7 @@ async function playRandomNight(seed) {
   const commits = watchCommits(network.cloud);
   const deviceCount = pickItem([2, 3]);
   while (network.devices.length < deviceCount) {
-    await network.addDevice({ clockOffsetMs: pickItem([0, 4_000, -600_000, 86_400_000]) });
+    await network.addDevice({ clockOffsetMs: pickItem([0, 4_000, -10 * MINUTE_MS, DAY_MS]) });
   }
   const sessionId = network.devices[0].startSession({
     players: pickItem([5, 8, 9, 12, 14, 17]),

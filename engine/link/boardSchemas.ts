@@ -9,6 +9,8 @@ import {
 } from "@/engine/records/recordSchemas";
 import type { LiveBoard } from "@/types/liveLink";
 
+// These are also the allow-lists of the server's snapshot, so a new field stays out until named here.
+
 export const boardSessionSchema = v.object({
   ...v.pick(sessionSchema, ["id", "name", "mode", "targetScore", "matchMinutes", "isLastGames"])
     .entries,
