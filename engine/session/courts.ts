@@ -9,9 +9,14 @@ import type { Plan, SessionState } from "@/types/session";
 export const MAX_COURT_LABEL_LENGTH = 20;
 export const courtLabelSchema = createNameSchema(MAX_COURT_LABEL_LENGTH);
 
+export function getDefaultCourtLabel(courtNumber: number): string {
+  return `Court ${courtNumber}`;
+}
+
 /** The id follows from `order`, so two devices that add the same court create one record. */
 export function createCourt(order: number, stamp: Stamp): Court {
-  return createRecord(`court-${order}`, { label: `Court ${order}`, order, status: "open" }, stamp);
+  const label = getDefaultCourtLabel(order);
+  return createRecord(`court-${order}`, { label, order, status: "open" }, stamp);
 }
 
 export function getVisibleCourts<T extends BoardCourt>(courts: Record<CourtId, T>): T[] {

@@ -2,12 +2,35 @@ import { parseInput } from "@/engine/parseInput";
 import { assertFeatureAllowed, FREE_COURT_LIMIT } from "@/engine/plan/limits";
 import { putRecords, updateRecord } from "@/engine/records/writeRecord";
 import { RuleError } from "@/engine/RuleError";
-import { courtLabelSchema, createCourt, getVisibleCourts, setCourtStatus } from "../courts";
+import type { Court } from "@/types/records";
+import type { SessionState } from "@/types/session";
+import {
+  courtLabelSchema,
+  createCourt,
+  getDefaultCourtLabel,
+  getVisibleCourts,
+  setCourtStatus,
+} from "../courts";
 import { getJustCalledMatches } from "../justCalledMatches";
 import { discardMatches } from "../placement";
 import { getMatchesOnCourt } from "../queue";
 import type { CommandHandler } from "./handler.types";
 import { requireCourt } from "./lookups";
+
+function isLabelTaken(state: SessionState, court: Court, label: string): boolean {
+  return getVisibleCourts(state.courts).some(
+    (other) => other.id !== court.id && other.label.toLowerCase() === label.toLowerCase(),
+  );
+}
+
+/** The label of `court`, or the next free number if another court was renamed to that label. */
+function getUnusedLabel(state: SessionState, court: Court): string {
+  let { label } = court;
+  for (let courtNumber = court.order; isLabelTaken(state, court, label); courtNumber += 1) {
+    label = getDefaultCourtLabel(courtNumber);
+  }
+  return label;
+}
 
 /** Reopens the lowest-numbered removed court, or else adds the next number. */
 export const addCourt: CommandHandler<"addCourt"> = (state, _input, { plan, stamp }) => {
@@ -15,20 +38,19 @@ export const addCourt: CommandHandler<"addCourt"> = (state, _input, { plan, stam
   if (usedOrders.length >= FREE_COURT_LIMIT) assertFeatureAllowed(plan, "extraCourts");
   let order = 1;
   while (usedOrders.includes(order)) order += 1;
-  const court = createCourt(order, stamp);
-  const removedCourt = state.courts[court.id];
-  return removedCourt
-    ? setCourtStatus(state, [removedCourt], "open", stamp)
-    : { ...state, courts: putRecords(state.courts, [court]) };
+  const newCourt = createCourt(order, stamp);
+  const court = state.courts[newCourt.id] ?? newCourt;
+  const label = getUnusedLabel(state, court);
+  const openCourt = updateRecord(court, { label, status: "open" }, stamp);
+  return { ...state, courts: putRecords(state.courts, [openCourt]) };
 };
 
 export const renameCourt: CommandHandler<"renameCourt"> = (state, input, { stamp }) => {
   const court = requireCourt(state, input.courtId);
   const label = parseInput(courtLabelSchema, input.label);
-  const isTaken = getVisibleCourts(state.courts).some(
-    (other) => other.id !== court.id && other.label.toLowerCase() === label.toLowerCase(),
-  );
-  if (isTaken) throw new RuleError("invalidInput", "Another court has that name");
+  if (isLabelTaken(state, court, label)) {
+    throw new RuleError("invalidInput", "Another court has that name");
+  }
   return { ...state, courts: putRecords(state.courts, [updateRecord(court, { label }, stamp)]) };
 };
 

@@ -4,6 +4,8 @@ import { createSessionDriver, describeBoard, getSortedPlayerIds } from "../../su
 
 const COURT_1 = { courtId: "court-1" };
 
+const getLabels = (driver) => getVisibleCourts(driver.state.courts).map(({ label }) => label);
+
 describe("filling courts", () => {
   test("no match is built before play starts", () => {
     const driver = createSessionDriver({ players: 8, isPlayStarted: false });
@@ -93,6 +95,26 @@ describe("removing and renaming", () => {
     driver.runCommand("removeCourt", { courtId: "court-2" });
     driver.runCommand("addCourt");
     expect(getVisibleCourts(driver.state.courts).map(({ order }) => order)).toEqual([1, 2, 3]);
+  });
+
+  test("an added court skips the numbers that renamed courts use", () => {
+    const driver = createSessionDriver({ courts: 2 });
+    driver.runCommand("renameCourt", { ...COURT_1, label: "Court 3" });
+    driver.runCommand("renameCourt", { courtId: "court-2", label: "court 4" });
+    driver.runCommand("addCourt");
+    expect(getLabels(driver)).toEqual(["Court 3", "court 4", "Court 5"]);
+  });
+
+  test.each([
+    ["keeps its name while it is unused", "South", "North"],
+    ["is numbered if its name is now in use", "North", "Court 2"],
+  ])("a court that is added back %s", (_description, firstLabel, expectedLabel) => {
+    const driver = createSessionDriver({ courts: 2 });
+    driver.runCommand("renameCourt", { courtId: "court-2", label: "North" });
+    driver.runCommand("removeCourt", { courtId: "court-2" });
+    driver.runCommand("renameCourt", { ...COURT_1, label: firstLabel });
+    driver.runCommand("addCourt");
+    expect(getLabels(driver)).toEqual([firstLabel, expectedLabel]);
   });
 
   test("a court cannot take another court's name", () => {
