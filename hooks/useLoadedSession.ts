@@ -1,11 +1,15 @@
 import { useEffect, useState } from "react";
 import { openSession } from "@/slices/archiveThunks";
 import { sessionClosed } from "@/slices/storageSlice";
-import { selectOwnerKey, selectWorkspace } from "@/slices/workspaceSelectors";
+import {
+  selectHiddenSessionIds,
+  selectOwnerKey,
+  selectWorkspace,
+} from "@/slices/workspaceSelectors";
 import type { SessionId } from "@/types/records";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
-type SessionLoadStatus = "loaded" | "loading" | "failed" | "missing";
+type SessionLoadStatus = "loaded" | "loading" | "failed" | "missing" | "hidden";
 
 /** Keeps the session in the store while the component is mounted. */
 export function useLoadedSession(sessionId: SessionId) {
@@ -22,6 +26,7 @@ export function useLoadedSession(sessionId: SessionId) {
   }, [dispatch, ownerKey, sessionId, attempt]);
 
   const status = useAppSelector((state): SessionLoadStatus => {
+    if (selectHiddenSessionIds(state).has(sessionId)) return "hidden";
     const { sessions, archived } = selectWorkspace(state);
     if (Object.hasOwn(sessions, sessionId)) return "loaded";
     if (!Object.hasOwn(archived, sessionId)) return "missing";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
+import { PaidFeatureNotice } from "@/components/account/PaidFeatureNotice";
 import { ShareLinkSheet } from "@/components/share/ShareLinkSheet";
 import { TvBoard } from "@/components/tv/TvBoard";
-import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
@@ -10,11 +10,9 @@ import { useServices } from "@/context/ServicesContext";
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
 import { usePaidAction } from "@/hooks/usePaidAction";
 import { useSessionLink } from "@/hooks/useSessionLink";
-import { useAppDispatch, useSessionSelector } from "@/hooks/useStore";
-import { upgradeOpened } from "@/slices/upgradeSlice";
+import { useSessionSelector } from "@/hooks/useStore";
 
 export function FullScreenScreen() {
-  const dispatch = useAppDispatch();
   const { firebase } = useServices();
   const state = useSessionSelector((sessionState) => sessionState);
   const link = useSessionLink();
@@ -37,18 +35,12 @@ export function FullScreenScreen() {
   if (!isAllowed) {
     return (
       <Screen header={header}>
-        <EmptyState
+        <PaidFeatureNotice
+          feature="fullScreen"
           icon="tv-outline"
-          tone="violet"
           title="The TV view needs Pro"
           hint="Put every court and the queue on a TV, large enough to read across the gym."
-        >
-          <Button
-            label="See Pro"
-            variant="upgrade"
-            onPress={() => dispatch(upgradeOpened("fullScreen"))}
-          />
-        </EmptyState>
+        />
       </Screen>
     );
   }

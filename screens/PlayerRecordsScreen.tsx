@@ -1,14 +1,10 @@
+import { PaidFeatureNotice } from "@/components/account/PaidFeatureNotice";
 import { RecordList } from "@/components/records/RecordList";
-import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { usePaidAction } from "@/hooks/usePaidAction";
-import { useAppDispatch } from "@/hooks/useStore";
-import { upgradeOpened } from "@/slices/upgradeSlice";
 
 export function PlayerRecordsScreen() {
-  const dispatch = useAppDispatch();
   const { isAllowed } = usePaidAction("fullHistory");
 
   return (
@@ -19,18 +15,12 @@ export function PlayerRecordsScreen() {
       {isAllowed ? (
         <RecordList />
       ) : (
-        <EmptyState
+        <PaidFeatureNotice
+          feature="fullHistory"
           icon="ribbon"
-          tone="violet"
           title="Player records are part of Pro"
           hint="See each player's wins and losses across every session."
-        >
-          <Button
-            label="See Pro"
-            variant="upgrade"
-            onPress={() => dispatch(upgradeOpened("fullHistory"))}
-          />
-        </EmptyState>
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
+import difference from "lodash/difference";
 import isEqual from "lodash/isEqual";
 import orderBy from "lodash/orderBy";
 import sortBy from "lodash/sortBy";
@@ -72,6 +73,13 @@ export const selectEndedSessions = createSelector(
 export const selectPastSessions = createSelector(
   [selectEndedSessions, selectPlan],
   (summaries, plan) => (isFeatureAllowed(plan, "fullHistory") ? summaries : summaries.slice(0, 1)),
+);
+
+/** The ended sessions that are kept on the device, but that the plan does not show. */
+export const selectHiddenSessionIds = createSelector(
+  [selectEndedSessions, selectPastSessions],
+  (endedSessions, pastSessions) =>
+    new Set(difference(endedSessions, pastSessions).map(({ id }) => id)),
 );
 
 /** The ended sessions that ending another one would delete. */

@@ -1,15 +1,13 @@
 import { MenuRow } from "@/components/ui/MenuRow";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { upgradeOpened } from "@/slices/upgradeSlice";
-import { selectEndedSessions, selectPastSessions } from "@/slices/workspaceSelectors";
+import { selectHiddenSessionIds } from "@/slices/workspaceSelectors";
 import { formatCount } from "@/utils/formatCount";
 
 /** Stands where the older sessions would be on the free plan. */
 export function FullHistoryRow() {
   const dispatch = useAppDispatch();
-  const hiddenCount = useAppSelector(
-    (state) => selectEndedSessions(state).length - selectPastSessions(state).length,
-  );
+  const hiddenCount = useAppSelector((state) => selectHiddenSessionIds(state).size);
   return (
     <MenuRow
       label="Full session history"

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { PaidFeatureNotice } from "@/components/account/PaidFeatureNotice";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
@@ -30,6 +31,14 @@ export function SessionGate({ sessionId, children }: SessionGateProps) {
         >
           <Button label="Retry" onPress={retryLoad} />
         </EmptyState>
+      )}
+      {status === "hidden" && (
+        <PaidFeatureNotice
+          feature="fullHistory"
+          icon="albums"
+          title="Older sessions are part of Pro"
+          hint="This session is still saved on this device."
+        />
       )}
       {status === "missing" && (
         <EmptyState

@@ -115,3 +115,18 @@ test("after expiry, every paid action opens Upgrade and all data is kept", async
   await getButton(page, "Back").click();
   await expect(page.getByRole("button", { name: /^(Monday|Tuesday),/ })).toHaveCount(2);
 });
+
+test("after expiry, a link to an older session opens it only once the plan is renewed", async ({
+  page,
+}) => {
+  await prepareSessions(page, "pro", ["Monday", "Tuesday"]);
+  await page.getByRole("button", { name: /^Monday,/ }).click();
+  await expect(page).toHaveURL(/summary/);
+  await expirePaidPlan(page);
+
+  await expect(page.getByText("Older sessions are part of Pro")).toBeVisible();
+
+  await getButton(page, "See Pro").click();
+  await subscribeToPro(page);
+  await expect(page.getByText("Older sessions are part of Pro")).toBeHidden();
+});
