@@ -1,21 +1,14 @@
-import { randomUUID } from "node:crypto";
 import { EventEmitter, once } from "node:events";
 import { deleteApp } from "firebase/app";
-import { inMemoryPersistence } from "firebase/auth";
 import sumBy from "lodash/sumBy";
 
-import { createEmulatorConnector } from "@/dev/connectEmulators";
-import { EMULATOR_OPTIONS } from "@/dev/emulatorProject";
-import { LOOPBACK_HOST } from "@/dev/scripts/environment";
-import { createFirebaseClient } from "@/lib/firebase/client";
+import { createConnectionFromClient, createEmulatorClient } from "@/dev/sync/emulatorClient";
 import { createSpectatorClient } from "@/services/liveLink/spectatorClient";
 import {
   createSpectatorConnection,
   INITIAL_SPECTATOR_STATE,
 } from "@/services/liveLink/spectatorConnection";
 import type { LiveBoard } from "@/types/liveLink";
-
-import { wrapClient } from "./sharedSession";
 
 const TIMEOUT_MS = 60_000;
 const COLLECTION_KEYS = ["sessionPlayers", "courts", "liveMatches"] as const;
@@ -31,18 +24,13 @@ function countDeliveredDocuments(before: LiveBoard, after: LiveBoard): number {
 
 /** Follows a link through the app's own connection, on its own Firebase app. Resolves once live. */
 export async function createEmulatorSpectator(shareCode: string) {
-  const firebaseClient = createFirebaseClient({
-    appName: randomUUID(),
-    options: EMULATOR_OPTIONS,
-    persistence: inMemoryPersistence,
-    configure: createEmulatorConnector(LOOPBACK_HOST),
-  });
+  const firebaseClient = createEmulatorClient();
   const events = new EventEmitter();
   let state = INITIAL_SPECTATOR_STATE;
   let readCount = 0;
   const connection = createSpectatorConnection({
     shareCode,
-    client: createSpectatorClient(wrapClient(firebaseClient)),
+    client: createSpectatorClient(createConnectionFromClient(firebaseClient)),
     onChange(nextState) {
       if (state.board && nextState.board) {
         readCount += countDeliveredDocuments(state.board, nextState.board);

@@ -1,8 +1,8 @@
 import { createAccount } from "@/dev/scripts/accounts";
+import { DEFAULT_SETTINGS, findCourtMatch } from "@/dev/sessionFixtures";
+import { createConnectionFromClient } from "@/dev/sync/emulatorClient";
 import { createEmulatorDevice } from "@/dev/sync/emulatorDevice";
 import { DEFAULT_PROFILE } from "@/engine/roster/profile";
-import { getMatchesOnCourt } from "@/engine/session/queue";
-import type { FirebaseClient, FirebaseConnection } from "@/lib/firebase/types";
 import { shareLink, stopLink } from "@/services/liveLink/linkThunks";
 import { createPlayers } from "@/slices/playerThunks";
 import { runCommand, startSession } from "@/slices/sessionThunks";
@@ -11,22 +11,11 @@ import type { SessionCommand } from "@/types/commands";
 import type { SessionSettings } from "@/types/records";
 import type { Plan } from "@/types/session";
 
-const DEFAULT_SETTINGS: SessionSettings = {
-  name: "Thursday night",
-  mode: "fcfo",
-  targetScore: 11,
-  matchMinutes: null,
-};
-
 interface SharedSessionSetup {
   plan: Plan;
   playerNames: string[];
   courtCount: number;
   settings?: Partial<SessionSettings>;
-}
-
-export function wrapClient(client: FirebaseClient): FirebaseConnection {
-  return { getOrganizerClient: async () => client, getSpectatorClient: async () => client };
 }
 
 /** Starts and shares a session for a new account, through the app's own store and sync. */
@@ -39,9 +28,9 @@ export async function startSharedSession({
   const account = await createAccount(plan);
   const device = await createEmulatorDevice(account);
   const { dispatch, getState } = device.store;
-  const firebase = wrapClient(device.client);
+  const firebase = createConnectionFromClient(device.client);
   const sessionId = dispatch(
-    startSession({ settings: { ...DEFAULT_SETTINGS, ...settings }, courtCount }),
+    startSession({ settings: { ...DEFAULT_SETTINGS, mode: "fcfo", ...settings }, courtCount }),
   );
   const dispatchCommand = (command: SessionCommand) => dispatch(runCommand(sessionId, command));
 
@@ -52,11 +41,8 @@ export async function startSharedSession({
   }
 
   function getCourtMatch(courtNumber: number) {
-    const courtId = `court-${courtNumber}`;
-    const match = getMatchesOnCourt(getSessionState()).find(
-      ({ placement }) => placement.courtId === courtId,
-    );
-    if (!match) throw new Error(`Court ${courtId} has no match`);
+    const match = findCourtMatch(getSessionState(), courtNumber);
+    if (!match) throw new Error(`Court ${courtNumber} has no match`);
     return match;
   }
 

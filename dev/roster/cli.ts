@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from "node:fs";
-import { resolve } from "node:path";
 
+import { resolveArgumentPath } from "@/dev/scripts/environment";
+import { runScript } from "@/dev/scripts/processes";
 import { DEFAULT_PROFILE } from "@/engine/roster/profile";
 import { SKIP_REASON_LABELS } from "@/engine/roster/reader/listItem";
 import { assertByteCount } from "@/engine/roster/reader/listLimits";
@@ -24,14 +25,10 @@ function printRoster(filePath: string): void {
   console.log(JSON.stringify(players, null, 2));
 }
 
-try {
+runScript(async () => {
   const [fileArgument, ...extraArguments] = process.argv.slice(2);
   if (!fileArgument || extraArguments.length > 0) {
     throw new Error("Usage: npm run -s roster -- FILE");
   }
-  // npm runs scripts in the project root and passes the caller's directory in INIT_CWD.
-  printRoster(resolve(process.env.INIT_CWD ?? "", fileArgument));
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+  printRoster(resolveArgumentPath(fileArgument));
+});

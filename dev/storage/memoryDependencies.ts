@@ -38,11 +38,15 @@ function createFileStore(files: MemoryDisk["files"]): FileStore {
   };
 }
 
+export function createShareCode(): string {
+  return encodeShareCode(randomBytes(SHARE_CODE_LENGTH));
+}
+
 export function createMemoryDependencies(disk: MemoryDisk): StoreDependencies {
   return {
     now: () => Date.now(),
     createId: () => randomUUID(),
-    createShareCode: () => encodeShareCode(randomBytes(SHARE_CODE_LENGTH)),
+    createShareCode,
     keyValueStore: createKeyValueStore(disk.rows),
     fileStore: createFileStore(disk.files),
   };
@@ -50,7 +54,14 @@ export function createMemoryDependencies(disk: MemoryDisk): StoreDependencies {
 
 /** Creates the app's real store and resolves once its load has succeeded or failed. */
 export function loadAppStore(dependencies: StoreDependencies, migrations?: Migration[]) {
-  const app = createAppStore(dependencies, migrations);
+  const app = {
+    ...createAppStore(dependencies, migrations),
+    /** Resolves when the archiver and the persistor have nothing left to write. */
+    async flushStorage(): Promise<void> {
+      await new Promise((resolve) => setImmediate(resolve));
+      await app.persistor.flush();
+    },
+  };
   return new Promise<typeof app>((resolve) => {
     const unsubscribe = app.store.subscribe(() => {
       if (app.store.getState().storage.loadStatus === "loading") return;

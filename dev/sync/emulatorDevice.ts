@@ -1,16 +1,13 @@
-import { randomUUID } from "node:crypto";
 import { deleteApp } from "firebase/app";
-import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
+import { signInWithEmailAndPassword } from "firebase/auth";
 
-import { createEmulatorConnector } from "@/dev/connectEmulators";
-import { EMULATOR_OPTIONS } from "@/dev/emulatorProject";
 import type { TestAccount } from "@/dev/scripts/accounts";
 import {
   createMemoryDependencies,
   createMemoryDisk,
   loadAppStore,
 } from "@/dev/storage/memoryDependencies";
-import { createFirebaseClient } from "@/lib/firebase/client";
+import { createEmulatorClient } from "@/dev/sync/emulatorClient";
 import { createFirestoreCloudStore } from "@/services/sync/firestoreCloudStore";
 import { startSync } from "@/services/sync/startSync";
 import { signedIn } from "@/slices/accountSlice";
@@ -23,12 +20,7 @@ export async function createEmulatorDevice(account: TestAccount, existingStore?:
   const { uid, email, password } = account;
   const store =
     existingStore ?? (await loadAppStore(createMemoryDependencies(createMemoryDisk()))).store;
-  const client = createFirebaseClient({
-    appName: randomUUID(),
-    options: EMULATOR_OPTIONS,
-    persistence: inMemoryPersistence,
-    configure: createEmulatorConnector("127.0.0.1"),
-  });
+  const client = createEmulatorClient();
   await signInWithEmailAndPassword(client.auth, email, password);
   const entitlement = await client.callFunction("checkEntitlement", { proof: null });
   store.dispatch(signedIn({ uid, email }));

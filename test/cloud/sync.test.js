@@ -11,9 +11,9 @@ import { createPlayers, editPlayers } from "@/slices/playerThunks";
 import { updateSession } from "@/slices/sessionThunks";
 import { selectSyncStatus } from "@/slices/syncSlice";
 import { selectPlayers } from "@/slices/workspaceSelectors";
-import { parseProfile } from "../support/session";
-import { createRandomCommand } from "../support/sessionCommands";
-import { createTestDevice } from "../support/store";
+import { parseProfile } from "@/test/support/session";
+import { createRandomCommand } from "@/test/support/sessionCommands";
+import { createTestDevice } from "@/test/support/store";
 import { firestore, readDocument } from "./support/callables";
 
 const devices = [];

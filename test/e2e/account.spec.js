@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-
-import { getEmulatorAdmin } from "../../dev/scripts/emulatorAdmin";
+import { getEmulatorAdmin } from "@/dev/scripts/emulatorAdmin";
 import { fillCredentials, signIn, submitSignIn } from "./support/account";
 import { getButton } from "./support/courts";
 import { createAccount, expect, expectAccessible, setAccountPlan, test } from "./support/fixtures";

@@ -11,6 +11,7 @@ import {
   getCourtPlayers,
   getSheet,
   openFinishSheet,
+  openTab,
   scrollToRow,
 } from "./support/courts";
 import { expect, getSpeech, test } from "./support/fixtures";
@@ -57,7 +58,6 @@ test("a club night with 34 players on 6 courts", async ({ page }) => {
     expect(await countInputs(page, action)).toBe(expected);
   const expectWaitingCount = (expected) =>
     expect(getButton(page, `${expected} waiting`)).toBeAttached();
-  const openTab = (name) => page.getByRole("tab", { name }).click();
 
   await test.step("Home to first serve takes 6 taps", async () => {
     await expectTaps(6, async () => {
@@ -153,24 +153,24 @@ test("a club night with 34 players on 6 courts", async ({ page }) => {
 
   await test.step("correcting a score from three games back takes 5 taps", async () => {
     await expectTaps(5, async () => {
-      await openTab("History");
+      await openTab(page, "History");
       await getButton(page, "Match 1 options").click();
       await getButton(page, "Correct score").click();
       await getButton(getSheet(page, "Correct score"), "9").last().click();
       await getButton(page, "Save").click();
     });
-    await openTab("Leaderboard");
+    await openTab(page, "Leaderboard");
     await expect(getLeaderboardRow(page, firstWinner)).toHaveAccessibleName(/1 win, 0 losses.*\+2/);
   });
 
   await test.step("striking out a result takes 4 taps", async () => {
     await expectTaps(4, async () => {
-      await openTab("History");
+      await openTab(page, "History");
       await getButton(page, "Match 2 options").click();
       await getButton(page, "Strike out").click();
       await confirmDialog(page, "Strike out");
     });
-    await openTab("Courts");
+    await openTab(page, "Courts");
     await expect(page.getByText("6 in play")).toBeAttached();
   });
 

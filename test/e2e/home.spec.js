@@ -1,9 +1,9 @@
 import { getButton, getCard, getSheet } from "./support/courts";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { expirePaidPlan, startOnPaidPlan } from "./support/plan";
+import { getSessionCard } from "./support/results";
 import { startSession } from "./support/roster";
 
-const getSessionCard = (page, name) => page.getByRole("button", { name: `${name},` });
 const getRadio = (scope, name) => scope.getByRole("radio", { name, exact: true });
 
 async function chooseMenuItem(page, name) {

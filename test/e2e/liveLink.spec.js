@@ -45,7 +45,7 @@ test("a signed-out organizer signs in and carries on to a working link", async (
   await expect(getCard(spectator, "Court 1")).toContainText("Ana");
 });
 
-test("a stopped link shuts spectators out and stays dead after sharing again", async ({
+test("a stopped link stays closed to spectators, also after sharing again", async ({
   page,
   openDevice,
 }) => {

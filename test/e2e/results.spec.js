@@ -5,14 +5,12 @@ import {
   getCard,
   getCourtPlayers,
   getSheet,
+  openTab,
   submitScore,
 } from "./support/courts";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { getLeaderboardRow, seedDevice } from "./support/results";
+import { getHistoryCards, getLeaderboardRow, seedDevice } from "./support/results";
 import { startSession } from "./support/roster";
-
-const openTab = (page, name) => page.getByRole("tab", { name }).click();
-const getMatchCards = (page) => page.getByRole("group", { name: /^Match \d+$/ });
 
 /** The list recycles its cells, so their order in the document is not their order on screen. */
 function getLabelsFromTop(locator) {
@@ -72,7 +70,7 @@ test("a player who is deleted while on court keeps their name in the results", a
   await openTab(page, "Leaderboard");
   await expect(getLeaderboardRow(page, "Ana")).toBeVisible();
   await openTab(page, "History");
-  await expect(getMatchCards(page).filter({ hasText: "Ana" })).toHaveCount(2);
+  await expect(getHistoryCards(page).filter({ hasText: "Ana" })).toHaveCount(2);
 });
 
 test("a column heading sorts the leaderboard, and a second tap reverses it", async ({ page }) => {
@@ -91,7 +89,7 @@ test.describe("match history", () => {
 
   test("lists the latest match first", async ({ page }) => {
     await expect
-      .poll(() => getLabelsFromTop(getMatchCards(page)))
+      .poll(() => getLabelsFromTop(getHistoryCards(page)))
       .toEqual(["Match 3", "Match 2", "Match 1"]);
   });
 
@@ -103,7 +101,7 @@ test.describe("match history", () => {
   test("a double tap on Undo takes back one match", async ({ page }) => {
     await getButton(page, "Undo").dblclick();
     await expect(getButton(getCard(page, "Match 2"), "Undo")).toBeEnabled();
-    await expect(getMatchCards(page)).toHaveCount(2);
+    await expect(getHistoryCards(page)).toHaveCount(2);
   });
 
   test("Correct score changes an earlier match", async ({ page }) => {
@@ -139,7 +137,7 @@ for (const colorScheme of ["light", "dark"]) {
     await expect(getLeaderboardRow(page, "p01")).toBeVisible();
     await expectAccessible(page);
     await openTab(page, "History");
-    await expect(getMatchCards(page)).toHaveCount(3);
+    await expect(getHistoryCards(page)).toHaveCount(3);
     await expectAccessible(page);
     await getCard(page, "Match 3").click();
     await expect(getButton(page, "Strike out")).toBeInViewport();

@@ -8,14 +8,12 @@ import {
   getCourtPlayers,
   getSheet,
   openFinishSheet,
+  openTab,
   submitScore,
 } from "./support/courts";
 import { expect, getSpeech, test } from "./support/fixtures";
-import { getLeaderboardRow } from "./support/results";
+import { getHistoryCards, getLeaderboardRow } from "./support/results";
 import { startSession } from "./support/roster";
-
-const openTab = (page, name) => page.getByRole("tab", { name }).click();
-const getHistoryCards = (page) => page.getByRole("group", { name: /^Match \d+$/ });
 
 async function getBoard(page) {
   return [

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@/utils/time";
 import { getButton, getCard } from "./support/courts";
 import { expect, expectAccessible, getSounds, getVibrations } from "./support/fixtures";
 import { expectStatus, getWatchBar, openLiveLink, test } from "./support/liveLink";
@@ -172,7 +173,7 @@ test("a timed match counts down, and a stale view says how old it is", async ({
   await openLiveLink(page, organizer.shareCode);
   await expect(page.getByRole("timer")).toHaveText(/^9:\d\d$/);
 
-  await page.clock.setSystemTime(Date.now() + 30 * 60_000);
+  await page.clock.setSystemTime(Date.now() + 30 * MINUTE_MS);
   await expect(page.getByRole("timer")).toHaveText("0:00");
   await expect(page.getByText(/Updated 3\d min ago/)).toBeVisible();
   await expect(page.getByText("The organizer may be offline")).toBeVisible();

@@ -1,9 +1,17 @@
-import { addPoint, confirmDialog, finishMatch, getButton, getCourtPlayers } from "./support/courts";
+import { HOUR_MS } from "@/utils/time";
+import {
+  addPoint,
+  confirmDialog,
+  finishMatch,
+  getButton,
+  getCourtPlayers,
+  openTab,
+} from "./support/courts";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { startSession } from "./support/roster";
 
 async function expectMatchCount(page, matchCount) {
-  await page.getByRole("tab", { name: "History" }).click();
+  await openTab(page, "History");
   await expect(page.getByRole("group", { name: /^Match \d+$/ })).toHaveCount(matchCount);
 }
 
@@ -64,7 +72,7 @@ test("a reload after every step of a night loses nothing", async ({ page }) => {
 
 test("results survive the clock moving back and forward", async ({ page }) => {
   for (const offsetHours of [-5, 30]) {
-    await page.clock.setSystemTime(Date.now() + offsetHours * 3_600_000);
+    await page.clock.setSystemTime(Date.now() + offsetHours * HOUR_MS);
     await finishMatch(page);
   }
   await expectMatchCount(page, 2);

@@ -1,13 +1,11 @@
 import chunk from "lodash/chunk";
 
+import { DEFAULT_SETTINGS } from "@/dev/sessionFixtures";
 import { startSession } from "@/slices/sessionThunks";
 
-import { DEFAULT_SETTINGS } from "../support/session";
 import { confirmDialog, getButton, getCard, getSheet } from "./support/courts";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { endSessionFromHome, openSummary, seedDevice } from "./support/results";
-
-const getSessionCard = (page, name) => page.getByRole("button", { name: new RegExp(`^${name},`) });
+import { endSessionFromHome, getSessionCard, openSummary, seedDevice } from "./support/results";
 
 /** Opens Home with two active sessions, in each of which p01–p04 have one result. */
 async function openTwoSessions(page, plan) {

@@ -1,6 +1,13 @@
-import { EMULATOR_PORTS } from "../../dev/emulatorProject";
+import { EMULATOR_PORTS } from "@/dev/emulatorProject";
 import { signIn } from "./support/account";
-import { addPoint, finishMatch, getButton, getCard, getCourtPlayers } from "./support/courts";
+import {
+  addPoint,
+  finishMatch,
+  getButton,
+  getCard,
+  getCourtPlayers,
+  openTab,
+} from "./support/courts";
 import { createAccount, expect, expectAccessible, test } from "./support/fixtures";
 import { startSession } from "./support/roster";
 
@@ -9,7 +16,6 @@ const SESSION_NAME = "Thursday night";
 const getVisibleText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 const getResults = (page) => page.getByRole("group", { name: /^Match \d+$/ });
-const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
 /** The retry backoff reaches 30 s. */
 const waitUntilSynced = (page) =>

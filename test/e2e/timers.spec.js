@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@/utils/time";
 import {
   addPoint,
   getButton,
@@ -5,6 +6,7 @@ import {
   getCardLineup,
   getCourtPlayers,
   openFinishSheet,
+  openTab,
 } from "./support/courts";
 import { expect, getSounds, getSpeech, getVibrations, test } from "./support/fixtures";
 import { startOnPaidPlan } from "./support/plan";
@@ -12,7 +14,8 @@ import { startSession } from "./support/roster";
 
 const START_TIME = Date.now();
 
-const setElapsedMinutes = (page, minutes) => page.clock.setFixedTime(START_TIME + minutes * 60_000);
+const setElapsedMinutes = (page, minutes) =>
+  page.clock.setFixedTime(START_TIME + minutes * MINUTE_MS);
 const getClock = (page) => getCard(page, "Court 1").getByRole("timer");
 const getBanner = (page) => page.getByRole("alert").filter({ hasText: "Time on court 1" });
 
@@ -41,7 +44,7 @@ test("check 11: after 10 minutes the countdown shows 0:00 with a sound and a ban
 
 test("the time-up banner appears on another tab, and one tap dismisses it", async ({ page }) => {
   await startTimedSession(page);
-  await page.getByRole("tab", { name: "Leaderboard" }).click();
+  await openTab(page, "Leaderboard");
   await setElapsedMinutes(page, 10);
 
   await getBanner(page).click();

@@ -2,11 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
-
 import { ResultsList } from "@/components/stats/ResultsList";
 import { deviceDependencies } from "@/services/storage/deviceDependencies";
-
-import { createTestDevice } from "../support/store";
+import { createTestDevice } from "@/test/support/store";
 import { pressButton, pressControl, pressTab, renderApp } from "./renderApp";
 
 const mockWriteFile = jest.fn();

@@ -1,5 +1,5 @@
+import { findCourtMatch } from "@/dev/sessionFixtures";
 import { findViolations } from "@/engine/session/findViolations";
-import { getMatchesOnCourt } from "@/engine/session/queue";
 import { sessionOpened } from "@/slices/storageSlice";
 import { createSyncNetwork } from "./syncNetwork";
 
@@ -13,10 +13,7 @@ export async function createOfflinePair({ benClockOffsetMs = 0, ...setup } = {})
   const [ana, ben] = network.devices.map((device) => {
     device.dispatch(sessionOpened(sessionId));
     const getSession = () => device.getSession(sessionId);
-    const getCourtMatch = (courtNumber = 1) =>
-      getMatchesOnCourt(getSession()).find(
-        (match) => match.placement.courtId === `court-${courtNumber}`,
-      );
+    const getCourtMatch = (courtNumber) => findCourtMatch(getSession(), courtNumber);
     const runCommand = (type, input) => {
       jest.advanceTimersByTime(1000);
       device.runCommand(sessionId, type, input);

@@ -1,3 +1,5 @@
+import { DEFAULT_SETTINGS, findCourtMatch } from "@/dev/sessionFixtures";
+import { getFinishedMatches } from "@/engine/records/history";
 import { getPlayerIds } from "@/engine/records/match";
 import { createStamp } from "@/engine/records/stamp";
 import { createRecord } from "@/engine/records/writeRecord";
@@ -9,12 +11,6 @@ import { getMatchesOnCourt, getQueueCards } from "@/engine/session/queue";
 import { MINUTE_MS } from "@/utils/time";
 
 export const START_TIME = Date.UTC(2027, 0, 7, 19);
-export const DEFAULT_SETTINGS = {
-  name: "Thursday night",
-  mode: "smart",
-  targetScore: 11,
-  matchMinutes: null,
-};
 
 /** Returns p01, p02, … as player descriptions. */
 export function listPlayers(count, firstNumber = 1) {
@@ -75,11 +71,7 @@ export function createSessionDriver({
     setAttendance(playerId, status) {
       driver.runCommand("setAttendance", { playerIds: [playerId], status });
     },
-    getCourtMatch(courtNumber = 1) {
-      return getMatchesOnCourt(driver.state).find(
-        (match) => match.placement.courtId === `court-${courtNumber}`,
-      );
-    },
+    getCourtMatch: (courtNumber) => findCourtMatch(driver.state, courtNumber),
     /** `slot` is "upFirst", "upNext", "blocked" or "later". */
     getCard(slot) {
       return getQueueCards(driver.state).find((card) => card.slot === slot)?.match;
@@ -123,4 +115,11 @@ export function describeBoard(state) {
       .sort(),
     cards: getQueueCards(state).map(({ slot, match }) => `${slot} ${describeTeams(match)}`),
   };
+}
+
+/** The counted results, oldest first, such as "11-7". */
+export function getScores(state) {
+  return getFinishedMatches(state.pastMatches).map(
+    ({ result }) => `${result.scoreA}-${result.scoreB}`,
+  );
 }

@@ -1,3 +1,4 @@
+import { DEFAULT_SETTINGS } from "@/dev/sessionFixtures";
 import {
   createMemoryDependencies,
   createMemoryDisk,
@@ -8,7 +9,7 @@ import { serverEntitlementReceived, storeEntitlementReceived } from "@/slices/pl
 import { createPlayers } from "@/slices/playerThunks";
 import { runCommand, startSession } from "@/slices/sessionThunks";
 import { selectSession } from "@/slices/workspaceSelectors";
-import { DEFAULT_SETTINGS, listPlayers, parseProfile } from "./session";
+import { listPlayers, parseProfile } from "./session";
 
 /** The app's real store on in-memory storage. Pass another device's `disk` to model a restart. */
 export async function createTestDevice({
@@ -59,11 +60,6 @@ export async function createTestDevice({
       const [{ id: matchId }] = getMatchesOnCourt(device.getSession(sessionId));
       device.runCommand(sessionId, "finishMatch", { matchId, score });
       return matchId;
-    },
-    /** Resolves when the archiver and the persistor have nothing left to write. */
-    async flushStorage() {
-      await new Promise((resolve) => setImmediate(resolve));
-      await app.persistor.flush();
     },
   };
   if (plan) device.setPlan(plan);

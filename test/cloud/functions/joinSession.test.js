@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { createShareCode } from "@/dev/storage/memoryDependencies";
 import { HOUR_MS } from "@/utils/time";
 import {
   auth,
   createClient,
-  createShareCode,
   expectRefusal,
   expireLink,
   firestore,

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { RECORDED_PUSHES_COLLECTION } from "@/dev/functions/recordingPushSender";
+import { createShareCode } from "@/dev/storage/memoryDependencies";
 import { sendOnDeckAlerts } from "@/functions/src/push/sendOnDeckAlerts";
 import { HOUR_MS } from "@/utils/time";
 import {
-  createShareCode,
   firestore,
   readWatches,
   seedSharedSession,

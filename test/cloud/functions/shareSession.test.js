@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { createShareCode } from "@/dev/storage/memoryDependencies";
 import { doesUserExist, getSpectatorUid } from "@/functions/src/account/users";
 import { HOUR_MS } from "@/utils/time";
 import {
-  createShareCode,
   expectRefusal,
   expireLink,
   firestore,

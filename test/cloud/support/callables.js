@@ -1,10 +1,10 @@
-import { randomBytes, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { EMULATOR_OPTIONS, EMULATOR_PORTS, EMULATOR_PROJECT_ID } from "@/dev/emulatorProject";
 import { encodeDevProof } from "@/dev/functions/devPurchase";
 import { createAccount } from "@/dev/scripts/accounts";
 import { getEmulatorAdmin } from "@/dev/scripts/emulatorAdmin";
 import { LOOPBACK_HOST } from "@/dev/scripts/environment";
-import { encodeShareCode, SHARE_CODE_LENGTH } from "@/engine/link/shareCode";
+import { createShareCode } from "@/dev/storage/memoryDependencies";
 import { HOUR_MS } from "@/utils/time";
 import { buildDocuments, getPaths } from "./documents";
 
@@ -58,10 +58,6 @@ export async function signInOrganizer(plan) {
 export async function signInSpectator(shareCode) {
   const { token } = await createClient().call("joinSession", { shareCode });
   return signIn("signInWithCustomToken", { token });
-}
-
-export function createShareCode() {
-  return encodeShareCode(randomBytes(SHARE_CODE_LENGTH));
 }
 
 export function createProof(overrides) {

@@ -4,6 +4,10 @@ export const getButton = (scope, name) => scope.getByRole("button", { name, exac
 
 export const getSheet = (page, name) => page.getByRole("dialog", { name, exact: true });
 
+export const getUpgradeSheet = (page) => getSheet(page, "Upgrade to Pro");
+
+export const openTab = (page, name) => page.getByRole("tab", { name }).click();
+
 /** `title` is a court's label, "Up first" or "Up next". */
 export const getCard = (page, title) => page.getByRole("group", { name: title, exact: true });
 

@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
 
-export { createAccount, setAccountPlan } from "../../../dev/scripts/accounts";
+export { createAccount, setAccountPlan } from "@/dev/scripts/accounts";
 export { expect };
 
 const NON_LOOPBACK_URL = /^https?:\/\/(?!(127\.0\.0\.1|localhost)[:/])/;

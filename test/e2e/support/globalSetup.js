@@ -1,4 +1,4 @@
-import { startWebApp } from "../../../dev/scripts/webApp";
+import { startWebApp } from "@/dev/scripts/webApp";
 
 export default async function setUpWebApp() {
   const webApp = await startWebApp();

@@ -1,4 +1,4 @@
-import { startSharedSession } from "../../../dev/liveLink/sharedSession";
+import { startSharedSession } from "@/dev/liveLink/sharedSession";
 import { test as base, expect } from "./fixtures";
 import { createPlayerNames } from "./roster";
 

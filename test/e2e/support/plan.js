@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
-
-import { createLocalPurchase, PURCHASE_STORAGE_KEY } from "../../../dev/billing/localPurchase";
-import { encodeDevProof } from "../../../dev/functions/devPurchase";
+import { createLocalPurchase, PURCHASE_STORAGE_KEY } from "@/dev/billing/localPurchase";
+import { encodeDevProof } from "@/dev/functions/devPurchase";
 
 const createStorageEntry = (status) => [
   PURCHASE_STORAGE_KEY,

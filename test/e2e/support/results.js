@@ -1,10 +1,13 @@
 import { readFile } from "node:fs/promises";
-
 import escapeRegExp from "lodash/escapeRegExp";
-
-import { createTestDevice } from "../../support/store";
+import { createTestDevice } from "@/test/support/store";
 import { confirmDialog, getButton } from "./courts";
 import { startOnPaidPlan } from "./plan";
+
+export const getHistoryCards = (page) => page.getByRole("group", { name: /^Match \d+$/ });
+
+export const getSessionCard = (page, name) =>
+  page.getByRole("button", { name: new RegExp(`^${escapeRegExp(name)},`) });
 
 /** The row's accessible name reads "Ana, rank 1, 1 win, 0 losses, streak W1, 100%, …". */
 export function getLeaderboardRow(page, playerName) {

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { getButton } from "./courts";
 
 const MODE_LABELS = {
   smart: /^Smart/,
@@ -20,10 +21,6 @@ export function createPlayerNames(count) {
   return SURNAMES.flatMap((surname) =>
     FIRST_NAMES.map((firstName) => `${firstName} ${surname}`.trim()),
   ).slice(0, count);
-}
-
-function getButton(scope, name) {
-  return scope.getByRole("button", { name, exact: true });
 }
 
 /** Goes from Home to the empty roster, and opens the app first if the page is blank. */

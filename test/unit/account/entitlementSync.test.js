@@ -4,6 +4,12 @@ import { startEntitlementSync } from "@/services/billing/entitlementSync";
 import { signedIn } from "@/slices/accountSlice";
 import { selectIsPlanKnown, selectPlan } from "@/slices/planSlice";
 import { rootReducer } from "@/slices/rootReducer";
+import {
+  ANA,
+  createFirebaseStub,
+  createFunctionError,
+  createProEntitlement,
+} from "@/test/support/account";
 import { DAY_MS, MINUTE_MS } from "@/utils/time";
 
 jest.mock("@/lib/network", () => ({ subscribeToResume: () => () => {} }));
@@ -12,14 +18,14 @@ jest.mock("@/services/account/loadAccountClient", () => ({
 }));
 
 const RENEWS_AT = 30 * DAY_MS;
-const PRO = { plan: "pro", status: "active", renewsAt: RENEWS_AT, paidUntil: RENEWS_AT };
+const PRO = createProEntitlement(RENEWS_AT);
 
 /** Signs in only if `callFunction` is given. */
 async function startSync({ callFunction, billing = null }) {
   const store = configureStore({ reducer: rootReducer });
-  const uid = callFunction ? "ana" : null;
-  if (uid) store.dispatch(signedIn({ uid, email: "ana@fairfour.test" }));
-  const firebase = { getOrganizerClient: async () => ({ callFunction }) };
+  const uid = callFunction ? ANA.uid : null;
+  if (uid) store.dispatch(signedIn(ANA));
+  const firebase = createFirebaseStub(callFunction);
   startEntitlementSync({ store, firebase, billing, uid });
   await jest.advanceTimersByTimeAsync(0);
   return store;
@@ -59,7 +65,7 @@ test("offline, the plan outlasts its renewal date by the grace period only", asy
   const callFunction = jest
     .fn()
     .mockResolvedValueOnce(PRO)
-    .mockRejectedValue({ code: "functions/internal" });
+    .mockRejectedValue(createFunctionError("internal"));
   const store = await startSync({ callFunction });
 
   await moveClockTo(RENEWS_AT + 2 * DAY_MS);
@@ -74,7 +80,7 @@ test("an account keeps its own plan on a device whose purchase is another accoun
     subscribeToChanges: () => () => {},
   };
   const callFunction = async (_, { proof }) =>
-    proof ? Promise.reject({ code: "functions/already-exists" }) : PRO;
+    proof ? Promise.reject(createFunctionError("already-exists")) : PRO;
 
   const store = await startSync({ callFunction, billing });
 

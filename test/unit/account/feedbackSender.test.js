@@ -4,6 +4,7 @@ import { subscribeToResume } from "@/lib/network";
 import { startFeedbackSender } from "@/services/feedback/feedbackSender";
 import { feedbackQueued } from "@/slices/feedbackSlice";
 import { rootReducer } from "@/slices/rootReducer";
+import { createFirebaseStub, createFunctionError } from "@/test/support/account";
 
 jest.mock("@/lib/network", () => ({ subscribeToResume: jest.fn(() => () => {}) }));
 jest.mock("@/lib/toast", () => ({ showToast: jest.fn() }));
@@ -14,14 +15,10 @@ const FEEDBACK = { id: "feedback-1", message: "More courts", email: null, appVer
 async function startSender(...errorCodes) {
   const store = configureStore({ reducer: rootReducer });
   const callFunction = jest.fn(async () => ({ isPriority: false }));
-  for (const code of errorCodes) callFunction.mockRejectedValueOnce({ code: `functions/${code}` });
+  for (const code of errorCodes) callFunction.mockRejectedValueOnce(createFunctionError(code));
 
   store.dispatch(feedbackQueued(FEEDBACK));
-  const stopSender = startFeedbackSender(
-    store,
-    { getOrganizerClient: async () => ({ callFunction }) },
-    FEEDBACK,
-  );
+  const stopSender = startFeedbackSender(store, createFirebaseStub(callFunction), FEEDBACK);
   await jest.advanceTimersByTimeAsync(0);
   return { callFunction, stopSender, getFeedbackState: () => store.getState().feedback };
 }

@@ -7,18 +7,11 @@ import {
   storeEntitlementReceived,
 } from "@/slices/planSlice";
 import { rootReducer } from "@/slices/rootReducer";
+import { ANA, BEN, createProEntitlement } from "@/test/support/account";
 import { DAY_MS } from "@/utils/time";
 
 const RENEWS_AT = 100 * DAY_MS;
-const PRO = {
-  plan: "pro",
-  status: "active",
-  renewsAt: RENEWS_AT,
-  paidUntil: RENEWS_AT,
-  checkedAt: 0,
-};
-const ANA = { uid: "ana", email: "ana@fairfour.test" };
-const BEN = { uid: "ben", email: "ben@fairfour.test" };
+const PRO = createProEntitlement(RENEWS_AT);
 
 const grantToAna = (overrides) =>
   serverEntitlementReceived({ uid: ANA.uid, entitlement: { ...PRO, ...overrides } });

@@ -1,21 +1,17 @@
 import { purchasePlan, restorePurchase } from "@/services/billing/purchaseFlow";
 import { signedIn, signedOut } from "@/slices/accountSlice";
 import { selectPlan, serverEntitlementReceived } from "@/slices/planSlice";
+import {
+  ANA,
+  createFirebaseStub,
+  createFunctionError,
+  createProEntitlement,
+} from "@/test/support/account";
+import { createTestDevice } from "@/test/support/store";
 
-import { createTestDevice } from "../../support/store";
-
-const PRO = {
-  plan: "pro",
-  status: "active",
-  renewsAt: null,
-  paidUntil: Number.MAX_SAFE_INTEGER,
-  checkedAt: 0,
-};
+const PRO = createProEntitlement(Number.MAX_SAFE_INTEGER);
 const EXPIRED = { plan: "free", status: "expired", renewsAt: null, paidUntil: 1, checkedAt: 0 };
-const ANA = { uid: "ana", email: "ana@fairfour.test" };
 const BILLING = { purchase: async () => ({ entitlement: PRO, proof: "receipt" }) };
-
-const createFirebase = (callFunction) => ({ getOrganizerClient: async () => ({ callFunction }) });
 
 let device;
 
@@ -24,7 +20,9 @@ beforeEach(async () => {
 });
 
 async function runPurchase({ billing = BILLING, callFunction }) {
-  const result = await device.dispatch(purchasePlan(createFirebase(callFunction), billing, "pro"));
+  const result = await device.dispatch(
+    purchasePlan(createFirebaseStub(callFunction), billing, "pro"),
+  );
   return { result, plan: selectPlan(device.getState()) };
 }
 
@@ -66,7 +64,7 @@ describe("signed in", () => {
     ["permission-denied", "unverified"],
     ["failed-precondition", "unverified"],
   ])("the server error %s ends as %s and leaves the plan free", async (code, result) => {
-    const callFunction = () => Promise.reject({ code: `functions/${code}` });
+    const callFunction = () => Promise.reject(createFunctionError(code));
     expect(await runPurchase({ callFunction })).toEqual({ result, plan: "free" });
   });
 

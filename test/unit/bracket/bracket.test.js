@@ -6,7 +6,7 @@ import { getTeamStandings } from "@/engine/bracket/roundRobin";
 import { seedTeams } from "@/engine/bracket/seeding";
 import { getFinishedMatches } from "@/engine/records/history";
 import { getMatchesOnCourt } from "@/engine/session/queue";
-import { createSessionDriver, getSortedPlayerIds, listPlayers } from "../../support/session";
+import { createSessionDriver, getSortedPlayerIds, listPlayers } from "@/test/support/session";
 
 const SEED = 20270108;
 

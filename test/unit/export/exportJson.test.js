@@ -6,10 +6,12 @@ import { createSessionDriver } from "@/test/support/session";
 
 const readExport = (driver) => JSON.parse(exportJson(driver.state, driver.createContext()));
 
-test("has a format version and the session, without its share code", () => {
-  const document = readExport(createDriverWithResults(["Ana Ben 11-7 Cy Di"]));
-  expect(document.formatVersion).toBe(1);
-  expect(document.session).toEqual({
+test("has a format version", () => {
+  expect(readExport(createSessionDriver()).formatVersion).toBe(1);
+});
+
+test("writes the session without its share code", () => {
+  expect(readExport(createDriverWithResults(["Ana Ben 11-7 Cy Di"])).session).toEqual({
     id: "session-1",
     name: "Thursday night",
     mode: "smart",

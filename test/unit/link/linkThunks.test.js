@@ -1,6 +1,6 @@
 import { renewExpiringLinks, shareLink, stopLink } from "@/services/liveLink/linkThunks";
 import { signedIn } from "@/slices/accountSlice";
-import { createFunctionError } from "@/test/support/liveBoard";
+import { createFirebaseStub, createFunctionError } from "@/test/support/account";
 import { START_TIME } from "@/test/support/session";
 import { createTestDevice } from "@/test/support/store";
 import { HOUR_MS } from "@/utils/time";
@@ -11,7 +11,7 @@ async function createOrganizer(plan = "free") {
   device.dispatch(signedIn({ uid: "organizer", email: "organizer@fairfour.test" }));
   device.setPlan(plan);
   const callFunction = jest.fn(async () => ({ sharedUntil: clock.now + 12 * HOUR_MS }));
-  const firebase = { getOrganizerClient: async () => ({ callFunction }) };
+  const firebase = createFirebaseStub(callFunction);
   const sessionId = device.startSession();
   return {
     device,

@@ -1,5 +1,5 @@
 import { createPushRegistrar } from "@/services/liveLink/pushRegistrar";
-import { createFunctionError } from "@/test/support/liveBoard";
+import { createFunctionError } from "@/test/support/account";
 
 const REGISTRATION = { pushToken: "device-token", platform: "ios" };
 

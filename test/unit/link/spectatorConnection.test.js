@@ -3,7 +3,7 @@ import {
   createSpectatorConnection,
   INITIAL_SPECTATOR_STATE,
 } from "@/services/liveLink/spectatorConnection";
-import { createFunctionError } from "@/test/support/liveBoard";
+import { createFunctionError } from "@/test/support/account";
 import { MINUTE_MS } from "@/utils/time";
 
 const ONLINE = { isConnected: true, isForeground: true };

@@ -11,8 +11,8 @@ import { preferencesChanged } from "@/slices/preferencesSlice";
 import { updateSession } from "@/slices/sessionThunks";
 import { getAvailableIds } from "@/engine/session/queue";
 import { placeMatch } from "@/engine/session/placement";
+import { createTestDevice } from "@/test/support/store";
 import { MINUTE_MS } from "@/utils/time";
-import { createTestDevice } from "../../support/store";
 
 const UTTERANCE_MS = 4000;
 

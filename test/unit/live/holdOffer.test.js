@@ -1,5 +1,5 @@
 import { getCourtsToHold } from "@/engine/session/holdOffer";
-import { createSessionDriver, getSortedPlayerIds } from "../../support/session";
+import { createSessionDriver, getSortedPlayerIds } from "@/test/support/session";
 
 const getOffer = (driver) => getCourtsToHold(driver.state, driver.plan, driver.now);
 

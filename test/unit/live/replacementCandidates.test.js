@@ -1,5 +1,5 @@
 import { getSubstituteCandidates, getSwapCandidates } from "@/engine/session/replacementCandidates";
-import { createSessionDriver, describeBoard, listPlayers } from "../../support/session";
+import { createSessionDriver, describeBoard, listPlayers } from "@/test/support/session";
 
 function createBusySession() {
   const driver = createSessionDriver({ players: 16, courts: 1 });

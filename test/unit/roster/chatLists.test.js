@@ -1,4 +1,4 @@
-import { readPlayers, readSkippedLines } from "../../support/rosterLists";
+import { readPlayers, readSkippedLines } from "@/test/support/rosterLists";
 
 const testLists = (cases) =>
   test.each(cases)("%s", (_, text, expected) => expect(readPlayers(text)).toEqual(expected));

@@ -1,15 +1,12 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-
 import * as fc from "fast-check";
 import range from "lodash/range";
-
 import { DEFAULT_PROFILE, profileSchema } from "@/engine/roster/profile";
 import { parseInput } from "@/engine/parseInput";
 import { decodeRoster, readRoster } from "@/engine/roster/reader/readRoster";
-
-import expectedPlayers from "../../fixtures/rosters/expected.json";
-import { readPlayers, readSkippedLines } from "../../support/rosterLists";
+import expectedPlayers from "@/test/fixtures/rosters/expected.json";
+import { readPlayers, readSkippedLines } from "@/test/support/rosterLists";
 
 test.each(Object.entries(expectedPlayers))("reads the sample %s", (fileName, expected) => {
   const bytes = readFileSync(join(__dirname, "../../fixtures/rosters", fileName));

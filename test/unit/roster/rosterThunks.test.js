@@ -1,5 +1,4 @@
 import range from "lodash/range";
-
 import { planImport } from "@/engine/roster/importPlan";
 import { searchPlayers } from "@/engine/roster/playerSearch";
 import { DEFAULT_PROFILE } from "@/engine/roster/profile";
@@ -15,8 +14,7 @@ import {
   savePlayerProfile,
 } from "@/slices/rosterThunks";
 import { selectPlayers, selectSavedPlayers } from "@/slices/workspaceSelectors";
-
-import { createTestDevice } from "../../support/store";
+import { createTestDevice } from "@/test/support/store";
 
 const createProfile = (name, details) => ({ ...DEFAULT_PROFILE, name, ...details });
 const createNames = (count) => range(count).map((index) => `P${String(index).padStart(2, "0")}`);
@@ -142,15 +140,25 @@ describe("importing", () => {
 });
 
 describe("repeating a session", () => {
-  test("no-shows come back as not here, and deleted players do not come back", async () => {
-    const roster = await createRoster({ saved: [createProfile("Ana")] });
-    roster.importList("Ana\nBen");
+  test("a player who never arrived is added as not here", async () => {
+    const roster = await createRoster();
+    roster.importList("Ben");
     roster.importList("Dev", "checkedOut");
-    roster.dispatch(deletePlayer(roster.savedIds[0]));
     const id = await roster.dispatch(repeatSession(roster.sessionId));
     expect([roster.getNames("checkedIn", id), roster.getNames("checkedOut", id)]).toEqual([
       ["Ben"],
       ["Dev"],
+    ]);
+  });
+
+  test("a deleted player is not added", async () => {
+    const roster = await createRoster({ saved: [createProfile("Ana")] });
+    roster.importList("Ana\nBen");
+    roster.dispatch(deletePlayer(roster.savedIds[0]));
+    const id = await roster.dispatch(repeatSession(roster.sessionId));
+    expect([roster.getNames("checkedIn", id), roster.getNames("checkedOut", id)]).toEqual([
+      ["Ben"],
+      [],
     ]);
   });
 

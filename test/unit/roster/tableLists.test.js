@@ -1,6 +1,5 @@
 import { readRoster } from "@/engine/roster/reader/readRoster";
-
-import { readPlayers, readSkippedLines } from "../../support/rosterLists";
+import { readPlayers, readSkippedLines } from "@/test/support/rosterLists";
 
 const ANA_AND_BEN = ["Ana Ruiz|3.5|F", "Ben Okafor|4|M"];
 

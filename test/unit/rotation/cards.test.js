@@ -2,8 +2,8 @@ import difference from "lodash/difference";
 import intersection from "lodash/intersection";
 import { getMatchesOnCourt } from "@/engine/session/queue";
 import { MODES } from "@/engine/session/settings";
-import { describeTeams, finishMatches } from "../../support/rotation";
-import { createSessionDriver, getSortedPlayerIds, listPlayers } from "../../support/session";
+import { describeTeams, finishMatches } from "@/test/support/rotation";
+import { createSessionDriver, getSortedPlayerIds, listPlayers } from "@/test/support/session";
 
 const getCardIds = (driver, slot = "upFirst") => getSortedPlayerIds(driver.getCard(slot));
 const getCourtIds = (driver, courtNumber) => getSortedPlayerIds(driver.getCourtMatch(courtNumber));

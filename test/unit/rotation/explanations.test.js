@@ -1,5 +1,5 @@
 import { explainCard } from "@/engine/rotation/explain";
-import { createSessionDriver } from "../../support/session";
+import { createSessionDriver } from "@/test/support/session";
 
 function explainMatch(driver, match) {
   return explainCard(match, driver.state.session.mode, (playerId) => playerId);

@@ -30,28 +30,40 @@ function listOmissions(mode) {
 }
 
 // Twenty nights are a small sample, so these bounds are looser than the published figures.
-test("smart mode keeps its fairness figures", () => {
-  const figures = measureMode("smart");
-  expect(figures.idlePercent).toBe(0);
-  expect(figures.repeatedFourPercent).toBeLessThan(1);
-  expect(figures.repeatedPartnerPercent).toBeLessThan(9.5);
-  expect(figures.metCount).toBeGreaterThan(13.3);
-  expect(figures.teamGap).toBeLessThan(0.26);
-  expect(figures.lopsidedPercent).toBeLessThan(1);
-  expect(figures.gameSpread).toBeLessThan(1.6);
-  expect(figures.longestWaitMinutes).toBeLessThan(21.5);
-  expect(figures.forecastPercent).toBeGreaterThan(75);
-});
+const FIGURE_BOUNDS = {
+  smart: {
+    lower: { metCount: 13.3, forecastPercent: 75 },
+    upper: {
+      repeatedFourPercent: 1,
+      repeatedPartnerPercent: 9.5,
+      teamGap: 0.26,
+      lopsidedPercent: 1,
+      gameSpread: 1.6,
+      longestWaitMinutes: 21.5,
+    },
+  },
+  mixed: { lower: { properPercent: 80 }, upper: { gameSpread: 3.4, longestWaitMinutes: 26 } },
+  skill: { lower: { properPercent: 67 }, upper: { gameSpread: 3.4, longestWaitMinutes: 26 } },
+};
 
-test.each([
-  ["mixed", 80],
-  ["skill", 67],
-])("%s mode keeps over %d%% of games proper without starving anyone", (mode, minProperPercent) => {
-  const figures = measureMode(mode);
-  expect(figures.idlePercent).toBe(0);
-  expect(figures.properPercent).toBeGreaterThan(minProperPercent);
-  expect(figures.gameSpread).toBeLessThan(3.4);
-  expect(figures.longestWaitMinutes).toBeLessThan(26);
+describe.each(Object.entries(FIGURE_BOUNDS))("in %s mode", (mode, { lower, upper }) => {
+  let figures;
+
+  beforeAll(() => {
+    figures = measureMode(mode);
+  });
+
+  test("no court is idle", () => {
+    expect(figures.idlePercent).toBe(0);
+  });
+
+  test.each(Object.entries(lower))("%s is above %d", (name, bound) => {
+    expect(figures[name]).toBeGreaterThan(bound);
+  });
+
+  test.each(Object.entries(upper))("%s is below %d", (name, bound) => {
+    expect(figures[name]).toBeLessThan(bound);
+  });
 });
 
 test.each(["smart", "mixed"])("a %s card takes at most two from deeper", (mode) => {

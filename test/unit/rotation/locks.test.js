@@ -4,8 +4,8 @@ import { getPlayerIds } from "@/engine/records/match";
 import { findUnmatchablePlayers } from "@/engine/rotation/explain";
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
 import { MODES } from "@/engine/session/settings";
-import { findFaults, finishMatches } from "../../support/rotation";
-import { createSessionDriver, getSortedPlayerIds, listPlayers } from "../../support/session";
+import { findFaults, finishMatches } from "@/test/support/rotation";
+import { createSessionDriver, getSortedPlayerIds, listPlayers } from "@/test/support/session";
 
 function startWithLocks(locks, options) {
   const driver = createSessionDriver({ ...options, isPlayStarted: false });

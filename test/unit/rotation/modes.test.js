@@ -1,7 +1,7 @@
 import { getFallbackNote } from "@/engine/rotation/explain";
 import { getTier } from "@/engine/rotation/tiers";
-import { describeTeams, finishMatches } from "../../support/rotation";
-import { createSessionDriver, getSortedPlayerIds } from "../../support/session";
+import { describeTeams, finishMatches } from "@/test/support/rotation";
+import { createSessionDriver, getSortedPlayerIds } from "@/test/support/session";
 
 const PROFILES = { m: "3 M", f: "3 F", u: "3 U", low: "2", mid: "3.5", high: "4.5" };
 

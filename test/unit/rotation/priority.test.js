@@ -1,13 +1,13 @@
 import { getPlayerMatches } from "@/engine/records/history";
 import { getQueueStanding } from "@/engine/rotation/priority";
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
-import { finishMatches } from "../../support/rotation";
+import { finishMatches } from "@/test/support/rotation";
 import {
   createSessionDriver,
   describeBoard,
   getSortedPlayerIds,
   listPlayers,
-} from "../../support/session";
+} from "@/test/support/session";
 
 const getWaitingIds = (driver) => getQueueDigest(driver.state).waitingIds;
 const countTurns = (driver, id) => getPlayerMatches(driver.state.pastMatches, id).length;

@@ -4,8 +4,8 @@ import { generateNights } from "@/dev/simulate/generateNights";
 import { playNight } from "@/dev/simulate/playNight";
 import { getPlayerIds } from "@/engine/records/match";
 import { getMatchesOnCourt } from "@/engine/session/queue";
-import { findFaults, finishMatches, listTeamKeys } from "../../support/rotation";
-import { createSessionDriver, describeBoard, listPlayers } from "../../support/session";
+import { findFaults, finishMatches, listTeamKeys } from "@/test/support/rotation";
+import { createSessionDriver, describeBoard, listPlayers } from "@/test/support/session";
 
 const mode = "roundRobinIndividual";
 

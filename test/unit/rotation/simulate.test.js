@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { nightSchema } from "@/dev/simulate/night";
 import { playNight } from "@/dev/simulate/playNight";
-import { getSortedPlayerIds } from "../../support/session";
+import { getSortedPlayerIds } from "@/test/support/session";
 
 /** Four players on one court for two 10-minute games, with `changes` merged in by player id. */
 function playShortNight(changes) {

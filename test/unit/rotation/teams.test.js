@@ -1,5 +1,5 @@
-import { describeTeams, finishMatches } from "../../support/rotation";
-import { createSessionDriver } from "../../support/session";
+import { describeTeams, finishMatches } from "@/test/support/rotation";
+import { createSessionDriver } from "@/test/support/session";
 
 function listSplits(players, count, options = {}) {
   const driver = createSessionDriver({ players, ...options });

@@ -1,7 +1,7 @@
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
 import { estimateWaits, formatWait } from "@/engine/rotation/waitEstimates";
+import { createSessionDriver } from "@/test/support/session";
 import { MINUTE_MS } from "@/utils/time";
-import { createSessionDriver } from "../../support/session";
 
 function listWaitMinutes({ state, now }) {
   const source = {

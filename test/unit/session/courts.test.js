@@ -1,6 +1,6 @@
 import intersection from "lodash/intersection";
 import { getVisibleCourts } from "@/engine/session/courts";
-import { createSessionDriver, describeBoard, getSortedPlayerIds } from "../../support/session";
+import { createSessionDriver, describeBoard, getSortedPlayerIds } from "@/test/support/session";
 
 const COURT_1 = { courtId: "court-1" };
 

@@ -1,5 +1,5 @@
 import { getPresentCount } from "@/engine/session/attendance";
-import { createSessionDriver } from "../../support/session";
+import { createSessionDriver } from "@/test/support/session";
 
 function expectPaidFeature(action, paidFeature) {
   expect(action).toThrow(expect.objectContaining({ paidFeature }));

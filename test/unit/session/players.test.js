@@ -1,5 +1,5 @@
 import { getLockedPartners } from "@/engine/session/partnerLocks";
-import { createSessionDriver, getSortedPlayerIds, listPlayers } from "../../support/session";
+import { createSessionDriver, getSortedPlayerIds, listPlayers } from "@/test/support/session";
 
 describe("attendance", () => {
   test("checking out a player on a card rebuilds the card", () => {

@@ -1,9 +1,5 @@
-import { getFinishedMatches } from "@/engine/records/history";
 import { getLeaderboard } from "@/engine/stats/leaderboard";
-import { createSessionDriver, describeBoard } from "../../support/session";
-
-const getResults = (driver) =>
-  getFinishedMatches(driver.state.pastMatches).map(({ result }) => [result.scoreA, result.scoreB]);
+import { createSessionDriver, describeBoard, getScores } from "@/test/support/session";
 
 describe("finishing", () => {
   test("the court takes Up first", () => {
@@ -28,7 +24,7 @@ describe("finishing", () => {
   test("the same teams can meet many times", () => {
     const driver = createSessionDriver({ players: 4 });
     for (let game = 0; game < 12; game += 1) driver.finishCourt();
-    expect(getResults(driver)).toHaveLength(12);
+    expect(getScores(driver.state)).toHaveLength(12);
   });
 
   test("a timed match cannot end below the target before time is up", () => {
@@ -41,7 +37,7 @@ describe("finishing", () => {
     const driver = createSessionDriver({ players: 4, matchMinutes: 10 });
     driver.advanceMinutes(10);
     driver.finishCourt(1, 6, 5);
-    expect(getResults(driver)).toEqual([[6, 5]]);
+    expect(getScores(driver.state)).toEqual(["6-5"]);
   });
 
   test("finishes keep their order when the clock goes back", () => {
@@ -49,16 +45,13 @@ describe("finishing", () => {
     driver.finishCourt(1, 11, 1);
     driver.advanceMinutes(-120);
     driver.finishCourt(1, 11, 2);
-    expect(getResults(driver)).toEqual([
-      [11, 1],
-      [11, 2],
-    ]);
+    expect(getScores(driver.state)).toEqual(["11-1", "11-2"]);
   });
 
   test("a called-off game has no result", () => {
     const driver = createSessionDriver({ players: 8 });
     driver.runCommand("callOffMatch", { matchId: driver.getCourtMatch().id });
-    expect(getResults(driver)).toEqual([]);
+    expect(getScores(driver.state)).toEqual([]);
   });
 
   test("a score tap changes no other record", () => {
@@ -125,7 +118,7 @@ describe("undo", () => {
     driver.addPoint();
     driver.runCommand("undoMatch", { matchId });
     driver.runCommand("finishMatch", { matchId, score: { scoreA: 5, scoreB: 6 } });
-    expect(getResults(driver)).toEqual([[5, 6]]);
+    expect(getScores(driver.state)).toEqual(["5-6"]);
   });
 
   test("a repeated undo takes back one match", () => {
@@ -134,7 +127,7 @@ describe("undo", () => {
     const matchId = driver.finishCourt();
     driver.runCommand("undoMatch", { matchId });
     driver.runCommand("undoMatch", { matchId });
-    expect(getResults(driver)).toHaveLength(1);
+    expect(getScores(driver.state)).toHaveLength(1);
   });
 
   test("an earlier match cannot be undone", () => {
@@ -146,14 +139,8 @@ describe("undo", () => {
 });
 
 describe.each([
-  [
-    "correctScore",
-    [
-      [3, 11],
-      [11, 7],
-    ],
-  ],
-  ["strikeMatch", [[11, 7]]],
+  ["correctScore", ["3-11", "11-7"]],
+  ["strikeMatch", ["11-7"]],
 ])("%s on an earlier match", (type, expectedResults) => {
   function editFirstResult(prepare = () => {}) {
     const driver = createSessionDriver({ players: 14 });
@@ -166,7 +153,7 @@ describe.each([
   }
 
   test("changes that result only", () => {
-    expect(getResults(editFirstResult().driver)).toEqual(expectedResults);
+    expect(getScores(editFirstResult().driver.state)).toEqual(expectedResults);
   });
 
   test("leaves courts and cards as they are", () => {
@@ -176,6 +163,6 @@ describe.each([
 
   test("works after the session has ended", () => {
     const { driver } = editFirstResult((session) => session.runCommand("endSession"));
-    expect(getResults(driver)).toEqual(expectedResults);
+    expect(getScores(driver.state)).toEqual(expectedResults);
   });
 });

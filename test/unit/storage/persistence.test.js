@@ -4,7 +4,7 @@ import { ROOT_KEY } from "@/services/storage/pagedStorage";
 import { retrySave } from "@/slices/archiveThunks";
 import { preferencesChanged } from "@/slices/preferencesSlice";
 import { PERSISTED_KEYS } from "@/slices/rootReducer";
-import { createTestDevice } from "../../support/store";
+import { createTestDevice } from "@/test/support/store";
 
 const getPersistedState = (device) => pick(device.getState(), PERSISTED_KEYS);
 

@@ -1,5 +1,4 @@
 import * as v from "valibot";
-import { getFinishedMatches } from "@/engine/records/history";
 import { matchSchema } from "@/engine/records/recordSchemas";
 import { findViolations } from "@/engine/session/findViolations";
 import { getMatchesOnCourt } from "@/engine/session/queue";
@@ -9,16 +8,14 @@ import {
   selectPastSessions,
   selectSavedPlayers,
 } from "@/slices/workspaceSelectors";
-import version1 from "../../fixtures/storage/version-1.json";
-import { createTestDevice } from "../../support/store";
+import version1 from "@/test/fixtures/storage/version-1.json";
+import { getScores } from "@/test/support/session";
+import { createTestDevice } from "@/test/support/store";
 
 // The fixture is what a released version wrote to a device. It must never be regenerated.
 describe("a device that stored format version 1", () => {
   let device;
   let sessionId;
-
-  const getScores = (state) =>
-    getFinishedMatches(state.pastMatches).map(({ result }) => `${result.scoreA}-${result.scoreB}`);
 
   beforeEach(async () => {
     const disk = {

@@ -11,11 +11,9 @@ import {
   selectSavedPlayers,
 } from "@/slices/workspaceSelectors";
 import { LOCAL_OWNER_KEY } from "@/slices/workspaceSlice";
-import { START_TIME } from "../../support/session";
-import { createTestDevice } from "../../support/store";
-
-const ANA = { uid: "ana", email: "ana@example.com" };
-const BEN = { uid: "ben", email: "ben@example.com" };
+import { ANA, BEN } from "@/test/support/account";
+import { START_TIME } from "@/test/support/session";
+import { createTestDevice } from "@/test/support/store";
 
 const getIds = (device, selector) => selector(device.getState()).map(({ id }) => id);
 

@@ -10,8 +10,8 @@ import {
   selectEndedSessions,
   selectSavedPlayers,
 } from "@/slices/workspaceSelectors";
+import { createSyncNetwork, OWNER } from "@/test/support/syncNetwork";
 import { HOUR_MS } from "@/utils/time";
-import { createSyncNetwork, OWNER } from "../../support/syncNetwork";
 
 let network;
 

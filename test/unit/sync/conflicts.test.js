@@ -1,19 +1,15 @@
-import { getFinishedMatches, getUndoableMatch } from "@/engine/records/history";
+import { getUndoableMatch } from "@/engine/records/history";
 import { getQueueStanding } from "@/engine/rotation/priority";
 import { getLockedPartners } from "@/engine/session/partnerLocks";
 import { getAvailableIds, getUpFirstMatch } from "@/engine/session/queue";
+import { MODES } from "@/engine/session/settings";
 import { deletePlayer, editPlayers } from "@/slices/playerThunks";
 import { selectPlayers } from "@/slices/workspaceSelectors";
+import { createOfflinePair } from "@/test/support/offlinePair";
+import { getScores } from "@/test/support/session";
 import { HOUR_MS } from "@/utils/time";
-import { createOfflinePair } from "../../support/offlinePair";
 
 afterEach(() => jest.useRealTimers());
-
-function getScores(state) {
-  return getFinishedMatches(state.pastMatches).map(
-    ({ result }) => `${result.scoreA}-${result.scoreB}`,
-  );
-}
 
 /** Ana puts "Up first" on a new Court 2. Ben swaps other players onto that card, and does the same. */
 function fillSameCourt(ana, ben, swapCount) {
@@ -37,7 +33,7 @@ describe("both finish the same match", () => {
     expect(getScores(await syncBoth())).toEqual(["9-11"]);
   });
 
-  test.each(["smart", "mixed", "skill", "fcfo", "roundRobinIndividual"])(
+  test.each(MODES)(
     "six games scored on both devices are recorded as six in %s mode",
     async (mode) => {
       const { ana, ben, syncBoth } = await createOfflinePair({ mode, players: 14, courts: 2 });

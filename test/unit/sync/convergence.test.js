@@ -10,10 +10,10 @@ import { mergeSession } from "@/engine/sync/mergeSession";
 import { addPlayerToSession, deletePlayer, editPlayers } from "@/slices/playerThunks";
 import { sessionOpened } from "@/slices/storageSlice";
 import { selectPlayers } from "@/slices/workspaceSelectors";
+import { parseProfile } from "@/test/support/session";
+import { createRandomCommand } from "@/test/support/sessionCommands";
+import { createSyncNetwork } from "@/test/support/syncNetwork";
 import { DAY_MS, MINUTE_MS } from "@/utils/time";
-import { parseProfile } from "../../support/session";
-import { createRandomCommand } from "../../support/sessionCommands";
-import { createSyncNetwork } from "../../support/syncNetwork";
 
 const RUN_COUNT = 1000;
 const BATCH_SIZE = 100;

@@ -1,9 +1,9 @@
+import { findCourtMatch } from "@/dev/sessionFixtures";
 import { getFinishedMatches } from "@/engine/records/history";
-import { getMatchesOnCourt } from "@/engine/session/queue";
 import { HISTORY_BATCH_SIZE } from "@/engine/sync/preparePush";
 import { SCORE_PUSH_DELAY_MS } from "@/services/sync/changeTracker";
 import { selectHasUnsentChanges } from "@/slices/syncSelectors";
-import { createSyncNetwork } from "../../support/syncNetwork";
+import { createSyncNetwork } from "@/test/support/syncNetwork";
 
 let network, cloud, ana, ben, sessionId;
 
@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
-const getCourtMatch = (device) => getMatchesOnCourt(device.getSession(sessionId))[0];
+const getCourtMatch = (device) => findCourtMatch(device.getSession(sessionId));
 const countResults = (device) =>
   getFinishedMatches(device.getSession(sessionId).pastMatches).length;
 
