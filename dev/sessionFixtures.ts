@@ -1,6 +1,6 @@
 import { getSessionStatus } from "@/engine/records/session";
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
-import { getMatchesOnCourt } from "@/engine/session/queue";
+import { getMatchesByCourtId } from "@/engine/session/queue";
 import type { LiveSnapshot } from "@/types/cloud";
 import type { Match, SessionSettings, Timestamp } from "@/types/records";
 import type { SessionState } from "@/types/session";
@@ -13,9 +13,7 @@ export const DEFAULT_SETTINGS: SessionSettings = {
 };
 
 export function findCourtMatch(state: SessionState, courtNumber = 1): Match | undefined {
-  return getMatchesOnCourt(state).find(
-    ({ placement }) => placement.courtId === `court-${courtNumber}`,
-  );
+  return getMatchesByCourtId(state)[`court-${courtNumber}`];
 }
 
 /** What `joinSession` returns once `state` has been pushed, before its fields are filtered. */

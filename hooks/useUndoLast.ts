@@ -1,5 +1,6 @@
 import { useSessionId } from "@/context/SessionContext";
 import { getUndoableMatch } from "@/engine/records/history";
+import { findMatchCourt } from "@/engine/session/courts";
 import { playHaptic } from "@/lib/haptics";
 import { showToast } from "@/lib/toast";
 import { runCommand } from "@/slices/sessionThunks";
@@ -16,8 +17,8 @@ function undoAndReport(sessionId: SessionId): AppThunk {
     const matchId = getUndoableMatch(selectSession(getState(), sessionId)?.pastMatches ?? [])?.id;
     if (matchId === undefined) return;
     const { liveMatches, courts } = dispatch(runCommand(sessionId, { type: "undoMatch", matchId }));
-    const courtId = liveMatches[matchId]?.placement.courtId;
-    const court = courtId ? courts[courtId] : undefined;
+    const match = liveMatches[matchId];
+    const court = match && findMatchCourt(courts, match);
     playHaptic("light");
     showToast(`Undone. The match is back ${court ? `on ${court.label}` : "in the queue"}.`);
   };

@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 
 interface ErrorBoundaryProps {
-  /** A way out for when rendering again fails too. */
+  /** Navigates away, in case the retry also fails to render. */
   exitAction?: { label: string; onPress: () => void };
   children: ReactNode;
 }

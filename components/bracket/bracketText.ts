@@ -1,6 +1,7 @@
 import type { Tone } from "@/constants/palette";
 import type { Fixture } from "@/engine/bracket/fixture";
 import type { BracketProgress } from "@/engine/bracket/progress";
+import { findMatchCourt } from "@/engine/session/courts";
 import type { BracketFormat } from "@/types/records";
 import type { SessionState } from "@/types/session";
 
@@ -50,5 +51,5 @@ export function getFixtureStatus(
   if (status === "walkover") return { label: "Walkover", tone: "neutral" };
   if (!match) return { label: "", tone: "neutral" };
   if (match.placement.state === "queued") return { label: "In the queue", tone: "blue" };
-  return { label: courts[match.placement.courtId ?? ""]?.label ?? "In play", tone: "amber" };
+  return { label: findMatchCourt(courts, match)?.label ?? "In play", tone: "amber" };
 }

@@ -4,7 +4,7 @@ import { upgradeOpened } from "@/slices/upgradeSlice";
 import { selectHiddenSessionIds } from "@/slices/workspaceSelectors";
 import { formatCount } from "@/utils/formatCount";
 
-/** Stands where the older sessions would be on the free plan. */
+/** Replaces the older sessions on the free plan. */
 export function FullHistoryRow() {
   const dispatch = useAppDispatch();
   const hiddenCount = useAppSelector((state) => selectHiddenSessionIds(state).size);

@@ -1,13 +1,13 @@
 import { QUEUE_SLOTS } from "@/components/queue/cardText";
 import { getPlayerIds } from "@/engine/records/match";
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
+import { findMatchCourt } from "@/engine/session/courts";
 import { getMatchesOnCourt, getQueueCards } from "@/engine/session/queue";
 import type { Match, PlayerId } from "@/types/records";
 import type { SessionState } from "@/types/session";
 
-export function getMatchLocation({ courts }: SessionState, { placement }: Match): string {
-  const court = placement.courtId === null ? undefined : courts[placement.courtId];
-  return court?.label ?? "In the queue";
+export function getMatchLocation({ courts }: SessionState, match: Match): string {
+  return findMatchCourt(courts, match)?.label ?? "In the queue";
 }
 
 /** Where each player who is playing or waiting is: "Court 2", "Up first" or "No. 9 in line". */

@@ -15,7 +15,7 @@ interface FinishMatchSheetProps {
   onClose: () => void;
 }
 
-function describeResult(match: Match, score: Score, names: PlayerNames): string {
+function describeWin(match: Match, score: Score, names: PlayerNames): string {
   const winners = formatTeamName(names, match[`team${getWinningSide(score)}`]);
   const points = [score.scoreA, score.scoreB];
   return `${winners} won ${Math.max(...points)}–${Math.min(...points)}`;
@@ -31,7 +31,7 @@ export function FinishMatchSheet({ match, onClose }: FinishMatchSheetProps) {
   const saveResult = (score: Score) => {
     if (!runAndClose({ type: "finishMatch", matchId: match.id, score })) return;
     playHaptic("success");
-    showToast(describeResult(match, score, names), { type: "success" });
+    showToast(describeWin(match, score, names), { type: "success" });
   };
 
   return (

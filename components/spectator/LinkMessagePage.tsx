@@ -62,7 +62,7 @@ interface LinkMessagePageProps {
   onRetry?: () => void;
 }
 
-/** Takes the place of the live view when a link has nothing to show. */
+/** Replaces the live view when a link has nothing to show. */
 export function LinkMessagePage({ reason, sessionName, onRetry }: LinkMessagePageProps) {
   const goBack = useGoBack();
 

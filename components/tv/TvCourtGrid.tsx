@@ -1,10 +1,9 @@
 import chunk from "lodash/chunk";
-import keyBy from "lodash/keyBy";
 import { useMemo, useState } from "react";
 import { StyleSheet, View, type LayoutRectangle } from "react-native";
 
 import { getVisibleCourts } from "@/engine/session/courts";
-import { getMatchesOnCourt } from "@/engine/session/queue";
+import { getMatchesByCourtId } from "@/engine/session/queue";
 import type { LiveBoard } from "@/types/liveLink";
 import type { PlayerNames } from "@/utils/playerNames";
 
@@ -26,7 +25,7 @@ export function TvCourtGrid({ board, names, scale, gap }: TvCourtGridProps) {
     [names],
   );
   const courts = getVisibleCourts(board.courts);
-  const matchesByCourtId = keyBy(getMatchesOnCourt(board), "placement.courtId");
+  const matchesByCourtId = getMatchesByCourtId(board);
   // A covered screen reports an empty area, which would give a negative font size.
   const grid =
     area?.width && area.height

@@ -11,7 +11,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useFieldBoxStyle } from "./useFieldBoxStyle";
 
-/** The iOS wheel is 216 points high, so it stays folded under a one-line field until tapped. */
+/** The iOS wheel is 216 points high, so it stays collapsed under a one-line field until tapped. */
 export function PickerField<Value>(props: ChoiceProps<Value>) {
   const [isExpanded, setIsExpanded] = useState(false);
   const boxStyle = useFieldBoxStyle({ hasError: Boolean(props.error), isFocused: isExpanded });

@@ -1,4 +1,5 @@
 import { getPlayerIds } from "@/engine/records/match";
+import { findMatchCourt } from "@/engine/session/courts";
 import { getMatchesOnCourt, getUpFirstMatch } from "@/engine/session/queue";
 import sortBy from "lodash/sortBy";
 import type { SessionCommand } from "@/types/commands";
@@ -37,7 +38,7 @@ export function playNight(night: Night, onStep?: (step: NightStep) => void): Gam
     // "Up first" goes to the open court with the lowest order.
     const startedMatches = sortBy(
       getMatchesOnCourt(driver.state).filter((match) => !endTimes.has(match.id)),
-      (match) => driver.state.courts[match.placement.courtId ?? ""]?.order,
+      (match) => findMatchCourt(driver.state.courts, match)?.order,
     );
     const startedGames = startedMatches.map(({ id, teamA, teamB }, index) => {
       const duration = night.gameSeconds[games.length + index];

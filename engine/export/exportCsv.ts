@@ -3,6 +3,7 @@ import dayjs from "dayjs";
 import { getFinishedMatches } from "@/engine/records/history";
 import { getPlayerIds, getWinningSide } from "@/engine/records/match";
 import { getDisplayNames } from "@/engine/roster/displayNames";
+import { findMatchCourt } from "@/engine/session/courts";
 import type { Timestamp } from "@/types/records";
 import type { SessionState } from "@/types/session";
 import { getPlayerName } from "@/utils/playerNames";
@@ -37,7 +38,7 @@ export function exportCsv({ session, sessionPlayers, courts, pastMatches }: Sess
   const rows = getFinishedMatches(pastMatches).map((match, index) => [
     session.name,
     index + 1,
-    courts[match.placement.courtId ?? ""]?.label ?? null,
+    findMatchCourt(courts, match)?.label ?? null,
     formatLocalTime(match.placement.startedAt),
     formatLocalTime(match.result.finishedAt),
     ...getPlayerIds(match).map((playerId) => getPlayerName(names, playerId).text),

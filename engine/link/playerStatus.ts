@@ -1,4 +1,5 @@
 import { getPlayerIds } from "@/engine/records/match";
+import { findMatchCourt } from "@/engine/session/courts";
 import { getMatchesOnCourt, getQueueCards } from "@/engine/session/queue";
 import type { BoardCourt, BoardMatch } from "@/types/board";
 import type { LiveBoard } from "@/types/liveLink";
@@ -14,7 +15,7 @@ export function getPlayerStatus(board: LiveBoard, playerId: PlayerId): PlayerSta
 
   // A player who leaves after this game is already checked out, so the court is tested first.
   const match = getMatchesOnCourt(board).find(hasPlayer);
-  const court = board.courts[match?.placement.courtId ?? ""];
+  const court = match && findMatchCourt(board.courts, match);
   if (match && court) return { type: "onCourt", match, court };
 
   for (const { slot, match: queuedMatch } of getQueueCards(board)) {

@@ -2,7 +2,7 @@ import sortBy from "lodash/sortBy";
 import { createNameSchema } from "@/engine/nameSchema";
 import { getCourtLimit } from "@/engine/plan/limits";
 import { createRecord, putRecords, updateRecord } from "@/engine/records/writeRecord";
-import type { BoardCourt } from "@/types/board";
+import type { BoardCourt, BoardMatch } from "@/types/board";
 import type { Court, CourtId, CourtStatus, Stamp } from "@/types/records";
 import type { Plan, SessionState } from "@/types/session";
 
@@ -17,6 +17,14 @@ export function getDefaultCourtLabel(courtNumber: number): string {
 export function createCourt(order: number, stamp: Stamp): Court {
   const label = getDefaultCourtLabel(order);
   return createRecord(`court-${order}`, { label, order, status: "open" }, stamp);
+}
+
+/** The court on which `match` is or was played. Undefined for a queued match. */
+export function findMatchCourt<T extends BoardCourt>(
+  courts: Record<CourtId, T>,
+  { placement }: BoardMatch,
+): T | undefined {
+  return placement.courtId === null ? undefined : courts[placement.courtId];
 }
 
 export function getVisibleCourts<T extends BoardCourt>(courts: Record<CourtId, T>): T[] {

@@ -1,8 +1,9 @@
+import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 import { getBracketPlayerIds } from "@/engine/bracket/progress";
 import { getPlayerIds, isRotationCard } from "@/engine/records/match";
 import type { BoardCourt, BoardMatch, QueueCard, QueueSlot, QueueSource } from "@/types/board";
-import type { PlayerId } from "@/types/records";
+import type { CourtId, PlayerId } from "@/types/records";
 import type { SessionState } from "@/types/session";
 import { isCheckedIn } from "./attendance";
 
@@ -10,6 +11,12 @@ type MatchSource<T extends BoardMatch = BoardMatch> = Pick<QueueSource<T>, "live
 
 export function getMatchesOnCourt<T extends BoardMatch>(source: MatchSource<T>): T[] {
   return Object.values(source.liveMatches).filter((match) => match.placement.state === "onCourt");
+}
+
+export function getMatchesByCourtId<T extends BoardMatch>(
+  source: MatchSource<T>,
+): Record<CourtId, T> {
+  return keyBy(getMatchesOnCourt(source), "placement.courtId");
 }
 
 export function getPlayerIdsOnCourt(source: MatchSource): Set<PlayerId> {

@@ -6,6 +6,7 @@ import { putMatches } from "@/engine/records/putMatches";
 import { putRecords, updateRecord } from "@/engine/records/writeRecord";
 import type { Match } from "@/types/records";
 import type { EngineContext, SessionState } from "@/types/session";
+import { findMatchCourt } from "./courts";
 import { findConflictingItems } from "./findConflictingItems";
 import { discardMatches, returnMatchToQueue } from "./placement";
 import { getCurrentLocks } from "./partnerLocks";
@@ -62,7 +63,7 @@ function resolveCourtConflicts(state: SessionState, context: EngineContext): Ses
   const displacedMatches = findConflictingItems(matches, (match) => [match.placement.courtId]);
   return matches
     .filter((match) => {
-      const court = state.courts[match.placement.courtId ?? ""];
+      const court = findMatchCourt(state.courts, match);
       return !court || court.status === "removed" || displacedMatches.includes(match);
     })
     .reduce((nextState, match) => returnMatchToQueue(nextState, match, context), state);

@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import sortBy from "lodash/sortBy";
 
+import { findMatchCourt } from "@/engine/session/courts";
 import { getMatchesOnCourt } from "@/engine/session/queue";
 import { selectWorkspace } from "@/slices/workspaceSelectors";
 import type { RootState } from "@/store";
@@ -18,7 +19,7 @@ export interface CourtMatch {
 function getCourtMatches(sessionState: SessionState): CourtMatch[] {
   const courtMatches = getMatchesOnCourt(sessionState).flatMap((match) => {
     const { courtId, startedAt } = match.placement;
-    const court = courtId === null ? undefined : sessionState.courts[courtId];
+    const court = findMatchCourt(sessionState.courts, match);
     const key = [sessionState.session.id, match.id, courtId, startedAt].join("/");
     return court ? [{ key, sessionState, court, match }] : [];
   });

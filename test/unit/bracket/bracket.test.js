@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import chunk from "lodash/chunk";
 import range from "lodash/range";
 import { getBracketProgress, getChampionIndex } from "@/engine/bracket/progress";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createHistoryIndex } from "@/engine/records/historyIndex";
 
 const MATCHES = ["ab", "bc", "ac", "a", "c", "abc"].map((keys) => ({ keys: [...keys] }));
