@@ -1,3 +1,4 @@
+import { Fragment } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -22,24 +23,25 @@ export function StatStrip({ stats, maxFontScale = MAX_COMPACT_FONT_SCALE, style 
   return (
     <View style={[styles.strip, style]}>
       {stats.map(({ label, value }, index) => (
-        <View
-          key={label}
-          style={[styles.stat, index > 0 && styles.dividedStat, { borderColor: colors.border }]}
-        >
-          <Text variant="section" isTabular maxFontSizeMultiplier={maxFontScale}>
-            {value}
-          </Text>
-          <Text variant="caption" isMuted maxFontSizeMultiplier={maxFontScale}>
-            {label}
-          </Text>
-        </View>
+        <Fragment key={label}>
+          {index > 0 && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
+          <View style={styles.stat}>
+            <Text variant="section" isTabular maxFontSizeMultiplier={maxFontScale}>
+              {value}
+            </Text>
+            <Text variant="caption" isMuted maxFontSizeMultiplier={maxFontScale}>
+              {label}
+            </Text>
+          </View>
+        </Fragment>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row" },
-  stat: { flexGrow: 1, minWidth: 64, alignItems: "center", paddingHorizontal: SPACING.xs },
-  dividedStat: { borderLeftWidth: 1 },
+  // With `flexGrow` on the figures, Yoga would stretch the strip over the name beside it.
+  strip: { flexDirection: "row", justifyContent: "space-evenly" },
+  stat: { minWidth: 64, alignItems: "center", paddingHorizontal: SPACING.xs },
+  divider: { width: 1 },
 });

@@ -1,4 +1,4 @@
-import { SafeAreaView } from "react-native-safe-area-context";
+import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 import { Note } from "@/components/ui/Note";
 import { useTheme } from "@/context/ThemeContext";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
@@ -7,12 +7,17 @@ import { retrySave } from "@/slices/archiveThunks";
 export function SaveErrorBanner() {
   const dispatch = useAppDispatch();
   const { tones } = useTheme();
+  const insets = useSafeAreaInsets();
   const isSaveFailing = useAppSelector((state) => state.storage.isSaveFailing);
   const isArchiveFailing = useAppSelector((state) => state.storage.isArchiveFailing);
 
   if (!isSaveFailing && !isArchiveFailing) return null;
   return (
-    <SafeAreaView style={{ backgroundColor: tones.red.fill }}>
+    <SafeAreaView
+      edges={["left", "right", "bottom"]}
+      // The screen above still pads for the bottom inset, so the banner covers that padding.
+      style={{ marginTop: -insets.bottom, backgroundColor: tones.red.fill }}
+    >
       <Note
         tone="red"
         title={isSaveFailing ? "Latest changes aren't saved" : "Couldn't file an ended session"}

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dialog } from "react-native-paper";
 
 import { RADIUS, SPACING } from "@/constants/layout";
@@ -7,6 +7,9 @@ import { useTheme } from "@/context/ThemeContext";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
+
+const MAX_WIDTH = 420;
+const MAX_WINDOW_RATIO = 0.9;
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -30,14 +33,22 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
   if (!isOpen) return null;
+
+  // On iOS, Paper applies `width` to an outer view and the limits to an inner one, so neither a
+  // percentage nor `maxWidth` would size the dialog.
+  const size = {
+    width: Math.min(MAX_WIDTH, width * MAX_WINDOW_RATIO),
+    maxHeight: height * MAX_WINDOW_RATIO,
+  };
 
   return (
     <Overlay role="alertdialog" label={title} onClose={onCancel}>
       <Dialog
         visible
         onDismiss={onCancel}
-        style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
+        style={[styles.dialog, size, { backgroundColor: colors.card, borderColor: colors.border }]}
       >
         <View style={styles.content}>
           <Text role="heading" aria-level={2} variant="title">
@@ -70,9 +81,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    width: "90%",
-    maxWidth: 420,
-    maxHeight: "90%",
     alignSelf: "center",
     marginHorizontal: 0,
     borderWidth: 1,

@@ -41,6 +41,8 @@ export function Screen({
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, for which the content is already padded.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
       {header}
