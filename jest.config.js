@@ -1,6 +1,7 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
-const ES_MODULE_PACKAGES = "firebase|@firebase|immer|react-redux|@reduxjs|@shopify/flash-list";
+const ES_MODULE_PACKAGES =
+  "firebase|@firebase|immer|react-redux|@reduxjs|@shopify/flash-list|yoga-layout";
 const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
 
 const shared = {
