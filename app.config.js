@@ -62,6 +62,7 @@ module.exports = ({ projectRoot }) => {
     platforms: ["ios", "android", "web"],
     orientation: "default",
     userInterfaceStyle: "automatic",
+    primaryColor: BRAND_BLUE,
     icon: getAssetPath("images/icon.png"),
     ios: {
       bundleIdentifier: APP_ID,
@@ -72,6 +73,8 @@ module.exports = ({ projectRoot }) => {
     android: {
       package: APP_ID,
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+      // Without it, Android 12 and later may deliver a time-up notification minutes late.
+      permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: getAssetPath("images/adaptive-icon.png"),

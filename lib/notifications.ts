@@ -1,6 +1,8 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
+import { SECOND_MS } from "@/utils/time";
+
 import type {
   NotificationFilter,
   NotificationTapListener,
@@ -89,7 +91,8 @@ export async function scheduleTimeUpNotifications(
         content: { title, body, sound: hasSound && CHANNELS["time-up"].sound },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: deliverAt,
+          // iOS truncates the date to a whole second, and rejects one that is then in the past.
+          date: Math.ceil(deliverAt / SECOND_MS) * SECOND_MS,
           channelId: "time-up",
         },
       }),

@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import memoize from "lodash/memoize";
+import noop from "lodash/noop";
 import once from "lodash/once";
 
 const SOUND_SOURCES = {
@@ -26,10 +27,11 @@ const getPlayer = memoize((name: SoundName) => {
   return player;
 });
 
-function startPlayback(name: SoundName, isMuted: boolean) {
+async function playFromStart(name: SoundName) {
   const player = getPlayer(name);
-  player.muted = isMuted;
-  void player.seekTo(0);
+  // A finished player stays at the end of its sound, where iOS pauses it again at once.
+  await player.seekTo(0);
+  player.muted = false;
   player.play();
 }
 
@@ -39,7 +41,8 @@ export function loadSound(name: SoundName): void {
 }
 
 export function playSound(name: SoundName): void {
-  startPlayback(name, false);
+  // iOS throws when the audio session is unavailable, as during a call. Every alert is also visual.
+  playFromStart(name).catch(noop);
 }
 
 /**
@@ -47,5 +50,7 @@ export function playSound(name: SoundName): void {
  * press handler, before any `await`.
  */
 export function unlockSound(name: SoundName): void {
-  startPlayback(name, true);
+  const player = getPlayer(name);
+  player.muted = true;
+  player.play();
 }

@@ -1,8 +1,11 @@
+import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
 
+import { ActionRow } from "@/components/ui/ActionRow";
 import { Section } from "@/components/ui/Section";
 import { SegmentedChoice } from "@/components/ui/SegmentedChoice";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { usePaidAction } from "@/hooks/usePaidAction";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { configureAudioSession } from "@/lib/sound";
 import { speakText } from "@/lib/speech";
@@ -26,9 +29,13 @@ const APPEARANCE_OPTIONS = [
 const VOICE_SAMPLE = "Matches are announced like this";
 const VOICE_HINT = Platform.select({ ios: "If you hear nothing, turn off Silent Mode." });
 
+/** From Android 14 (API level 34), only the user can grant the exact alarm permission. */
+const isExactAlarmOptIn = () => Platform.OS === "android" && Platform.Version >= 34;
+
 export function PreferenceSections() {
   const dispatch = useAppDispatch();
   const preferences = useAppSelector(selectPreferences);
+  const timedMatches = usePaidAction("timedMatches");
   const changePreferences = (changes: Partial<Preferences>) =>
     dispatch(preferencesChanged(changes));
 
@@ -76,6 +83,15 @@ export function PreferenceSections() {
             value={preferences.isVibrationEnabled}
             onChange={(isVibrationEnabled) => changePreferences({ isVibrationEnabled })}
           />
+          {timedMatches.isAllowed && isExactAlarmOptIn() && (
+            <ActionRow
+              label="On-time alerts"
+              description="Allow “Alarms & reminders”, or time-up can be late on a locked phone"
+              icon="alarm"
+              tone="neutral"
+              onPress={() => void openSettings()}
+            />
+          )}
         </SettingsCard>
       </Section>
       <Section title="Appearance">

@@ -114,3 +114,11 @@ test("Sign in shows each field's error without contacting the server", async () 
   expect(screen.getByText("Enter your password")).toBeOnTheScreen();
   expect(firebase.getOrganizerClient).not.toHaveBeenCalled();
 });
+
+test("Settings offers exact alarms on Android 14, and never on iOS", async () => {
+  const versionSpy = jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
+  await openSettings({ plan: "pro" });
+  await screen.findByText("Pro plan");
+  expect(screen.queryByText("On-time alerts") !== null).toBe(Platform.OS === "android");
+  versionSpy.mockRestore();
+});
