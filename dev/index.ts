@@ -8,6 +8,7 @@ import { createFirebaseConnection } from "@/lib/firebase/connection";
 
 import { createLocalBilling } from "./billing/localBilling";
 import { EMULATOR_OPTIONS } from "./emulatorProject";
+import { polyfillRandomUuid } from "./randomUuid";
 import { createBillingPanel } from "./panel/BillingPanel";
 
 function connectToEmulators(host: string) {
@@ -22,6 +23,8 @@ function getDevServerUrl(): string | null {
   const hostUri = Constants.expoConfig?.hostUri;
   return hostUri ? `http://${hostUri}` : null;
 }
+
+if (Platform.OS === "web") polyfillRandomUuid();
 
 const emulatorHost = process.env.EXPO_PUBLIC_EMULATOR_HOST;
 const billing = createLocalBilling();
