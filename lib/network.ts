@@ -14,7 +14,7 @@ export function subscribeToNetwork(listener: (state: NetworkState) => void): () 
     isConnected: true,
     isForeground: AppState.currentState !== "background",
   };
-  const update = (key: keyof NetworkState, value: boolean) => {
+  const updateState = (key: keyof NetworkState, value: boolean) => {
     if (state[key] === value) return;
     state = { ...state, [key]: value };
     listener(state);
@@ -22,10 +22,10 @@ export function subscribeToNetwork(listener: (state: NetworkState) => void): () 
 
   listener(state);
   const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) =>
-    update("isConnected", isConnected !== false),
+    updateState("isConnected", isConnected !== false),
   );
   const appStateSubscription = AppState.addEventListener("change", (status) =>
-    update("isForeground", status !== "background"),
+    updateState("isForeground", status !== "background"),
   );
   return () => {
     unsubscribeFromNetInfo();

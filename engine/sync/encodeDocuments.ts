@@ -14,23 +14,23 @@ export function encodeRecord<T extends SyncedRecord>({ syncState, ...fields }: T
 /** Encodes the session and the records that `preparePush` marked, as the revision after the cursor. */
 export function encodePush(state: SessionState, ownerId: string, now: Timestamp): SessionPush {
   const records = getUnsentRecords(state);
-  const encode = <T extends SyncedRecord>(record: T) => ({
+  const encodeDocument = <T extends SyncedRecord>(record: T) => ({
     ...encodeRecord(record, ownerId),
     revision: state.cloud.cursor + 1,
   });
 
   return {
     session: {
-      ...encode(state.session),
+      ...encodeDocument(state.session),
       ...getQueueDigest(state),
       status: getSessionStatus(state.session),
       updatedAt: now,
     },
-    sessionPlayers: records.sessionPlayers.map(encode),
-    courts: records.courts.map(encode),
-    partnerLocks: records.partnerLocks.map(encode),
+    sessionPlayers: records.sessionPlayers.map(encodeDocument),
+    courts: records.courts.map(encodeDocument),
+    partnerLocks: records.partnerLocks.map(encodeDocument),
     matches: records.matches
       .filter((match) => match.syncState === "dirty")
-      .map((match) => ({ ...encode(match), status: getMatchStatus(match) })),
+      .map((match) => ({ ...encodeDocument(match), status: getMatchStatus(match) })),
   };
 }

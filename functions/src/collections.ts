@@ -61,21 +61,21 @@ export interface RateLimitWindow {
 const getCollection = <T>(path: string) =>
   getFirestore().collection(path) as CollectionReference<T>;
 
-/** Every collection, with its document type. */
-export const collections = {
-  players: () => getCollection<PlayerDocument>("players"),
-  sessions: () => getCollection<StoredSession>("sessions"),
-  sessionPlayers: (id: SessionId) =>
-    getCollection<SessionPlayerDocument>(`sessions/${id}/sessionPlayers`),
-  courts: (id: SessionId) => getCollection<CourtDocument>(`sessions/${id}/courts`),
-  matches: (id: SessionId) => getCollection<MatchDocument>(`sessions/${id}/matches`),
-  entitlements: () => getCollection<StoredEntitlement>("entitlements"),
-  purchases: () => getCollection<PurchaseBinding>("purchases"),
-  links: () => getCollection<Link>("shareCodes"),
-  watches: (linkId: string) => getCollection<Watch>(`shareCodes/${linkId}/watches`),
-  feedback: () => getCollection<Feedback>("feedback"),
-  rateLimits: () => getCollection<RateLimitWindow>("rateLimits"),
-};
+export const getPlayerCollection = () => getCollection<PlayerDocument>("players");
+export const getSessionCollection = () => getCollection<StoredSession>("sessions");
+export const getSessionPlayerCollection = (id: SessionId) =>
+  getCollection<SessionPlayerDocument>(`sessions/${id}/sessionPlayers`);
+export const getCourtCollection = (id: SessionId) =>
+  getCollection<CourtDocument>(`sessions/${id}/courts`);
+export const getMatchCollection = (id: SessionId) =>
+  getCollection<MatchDocument>(`sessions/${id}/matches`);
+export const getEntitlementCollection = () => getCollection<StoredEntitlement>("entitlements");
+export const getPurchaseCollection = () => getCollection<PurchaseBinding>("purchases");
+export const getLinkCollection = () => getCollection<Link>("shareCodes");
+export const getWatchCollection = (linkId: string) =>
+  getCollection<Watch>(`shareCodes/${linkId}/watches`);
+export const getFeedbackCollection = () => getCollection<Feedback>("feedback");
+export const getRateLimitCollection = () => getCollection<RateLimitWindow>("rateLimits");
 
 export function hasBeenPushed(session: StoredSession): session is SessionDocument {
   return "revision" in session;

@@ -22,7 +22,7 @@ export function createStateStorage({
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   /** `operation` must not reject. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = lastOperation.then(operation);
     lastOperation = result;
     return result;
@@ -30,7 +30,7 @@ export function createStateStorage({
 
   /** Resolves to undefined if nothing is stored or the load fails. */
   function loadState(): Promise<object | undefined> {
-    return enqueue(async () => {
+    return enqueueOperation(async () => {
       try {
         const stored = await pagedStorage.readState();
         const state = stored === undefined ? undefined : migrateStoredRoot(stored, migrations);
@@ -47,7 +47,7 @@ export function createStateStorage({
   function saveState(state?: object): Promise<void> {
     // redux-persist reuses and mutates the object that it passes in.
     if (state) unsavedState = { ...state };
-    return enqueue(async () => {
+    return enqueueOperation(async () => {
       const stateToSave = unsavedState;
       if (stateToSave === null || loadStatus !== "loaded") return;
       try {

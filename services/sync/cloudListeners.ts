@@ -89,7 +89,7 @@ export function startCloudListeners(
     reconnectBackoff.reset();
     listingCursor = cursor;
     orderBy(decodeSessionListings(documents), "session.startedAt", "desc").forEach(handleListing);
-    refresh();
+    updateSessionListeners();
   }
 
   function scheduleReconnect(): void {
@@ -107,7 +107,7 @@ export function startCloudListeners(
   }
 
   /** Watches each active session once it has caught up, so a listener never reads its history. */
-  function refresh(): void {
+  function updateSessionListeners(): void {
     if (connectionState !== "live") return;
     const activeIds = Object.values(local.getWorkspace().sessions)
       .filter((state) => state.session.endedAt === null && state.cloud.cursor > 0)
@@ -133,7 +133,7 @@ export function startCloudListeners(
   const getListeners = () => [...accountListeners, ...sessionListeners.values()];
 
   return {
-    refresh,
+    updateSessionListeners,
     getConnectionState: (): ConnectionState =>
       getListeners().some((listener) => listener.hasFailed()) ? "down" : connectionState,
     stop(): void {

@@ -87,8 +87,8 @@ export function createFirestoreCloudStore(client: FirebaseClient, ownerId: strin
 
     async commitPush(push) {
       try {
-        const write = (transaction: Transaction) => writePush(transaction, push);
-        return await runTransaction(firestore, write, SINGLE_ATTEMPT);
+        const writeDocuments = (transaction: Transaction) => writePush(transaction, push);
+        return await runTransaction(firestore, writeDocuments, SINGLE_ATTEMPT);
       } catch (error) {
         if (CONTENTION_CODES.includes(getErrorCode(error))) return false;
         throw error;
@@ -96,7 +96,7 @@ export function createFirestoreCloudStore(client: FirebaseClient, ownerId: strin
     },
 
     updatePlayers(playerIds, merge) {
-      const write = async (transaction: Transaction) => {
+      const writeDocuments = async (transaction: Transaction) => {
         const snapshots = await Promise.all(
           playerIds.map((playerId) => transaction.get(doc(firestore, "players", playerId))),
         );
@@ -107,7 +107,7 @@ export function createFirestoreCloudStore(client: FirebaseClient, ownerId: strin
         }
         return documents;
       };
-      return runTransaction(firestore, write, SINGLE_ATTEMPT);
+      return runTransaction(firestore, writeDocuments, SINGLE_ATTEMPT);
     },
 
     watchAccount(name, initialCursor, observer) {

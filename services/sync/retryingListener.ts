@@ -21,7 +21,7 @@ export function startRetryingListener<Snapshot>(
   let unsubscribe: Unsubscribe;
   let hasFailed = false;
 
-  function listen(): void {
+  function attachListener(): void {
     unsubscribe = attach({
       onSnapshot(snapshot) {
         hasFailed = false;
@@ -31,13 +31,13 @@ export function startRetryingListener<Snapshot>(
       onError() {
         hasFailed = true;
         unsubscribe();
-        backoff.schedule(listen);
+        backoff.schedule(attachListener);
         onError();
       },
     });
   }
 
-  listen();
+  attachListener();
   return {
     hasFailed: () => hasFailed,
     stop() {

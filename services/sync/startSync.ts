@@ -50,7 +50,7 @@ export function startSync({ store, ownerId, ...options }: SyncOptions): SyncCont
   function handleTaskSettled(isSuccess: boolean): void {
     if (!local.isOpen()) return;
     if (isSuccess) isReportedOffline = false;
-    listeners?.refresh();
+    listeners?.updateSessionListeners();
     updateStatus();
   }
 
@@ -72,7 +72,7 @@ export function startSync({ store, ownerId, ...options }: SyncOptions): SyncCont
     updateStatus();
   }
 
-  async function resume(): Promise<void> {
+  async function resumeSync(): Promise<void> {
     listeners?.stop();
     listeners = null;
     await context.cloud.reconnect();
@@ -99,7 +99,7 @@ export function startSync({ store, ownerId, ...options }: SyncOptions): SyncCont
         tracker.flush();
         restartListeners();
       } else if (hasResumed(previous, state)) {
-        void resume();
+        void resumeSync();
       } else {
         updateStatus();
       }

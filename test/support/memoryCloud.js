@@ -71,7 +71,7 @@ function createConnection(cloud) {
   function sendRequest(kind, execute) {
     return new Promise((resolve, reject) => {
       const fail = () => reject(Object.assign(new Error("Offline"), { code: "unavailable" }));
-      const enqueue = (messageKind, handle) => {
+      const enqueueMessage = (messageKind, handle) => {
         const message = {
           kind: messageKind,
           fail,
@@ -80,9 +80,9 @@ function createConnection(cloud) {
         messages.add(message);
       };
       if (!isOnline) return fail();
-      enqueue(kind, () => {
+      enqueueMessage(kind, () => {
         const result = execute();
-        enqueue(`${kind}Reply`, () => resolve(result));
+        enqueueMessage(`${kind}Reply`, () => resolve(result));
       });
     });
   }

@@ -118,8 +118,8 @@ function splitPhrases(text: string): { phrases: string[]; asides: string[] } {
       .replace(EMOJI_PATTERN, replaceEmoji)
       .replace(/[*~`]/g, " "),
   );
-  const split = (part: string) => part.split(NOTE_SEPARATOR).map(collapseWhitespace);
-  return { phrases: split(mainText), asides: asides.flatMap(split) };
+  const splitNotes = (part: string) => part.split(NOTE_SEPARATOR).map(collapseWhitespace);
+  return { phrases: splitNotes(mainText), asides: asides.flatMap(splitNotes) };
 }
 
 /** A name ends at a level or at the first word that cannot be part of a name. */

@@ -41,7 +41,7 @@ export function matchPartners(players: Candidate[], getPairCost: PairCost): Pair
   let best: Pairing = { pairs: [], cost: Infinity };
   let stepCount = 0;
 
-  function search(unpaired: Candidate[], pairs: Pair[], cost: number): void {
+  function extendPairing(unpaired: Candidate[], pairs: Pair[], cost: number): void {
     const [first, ...others] = unpaired;
     if (!first) {
       best = { pairs, cost };
@@ -54,10 +54,10 @@ export function matchPartners(players: Candidate[], getPairCost: PairCost): Pair
       if (totalCost >= best.cost || stepCount >= MAX_BACKTRACK_STEPS) return;
       if (best.cost < Infinity) stepCount += 1;
       const remaining = others.filter((player) => player !== second);
-      search(remaining, [...pairs, [first, second]], totalCost);
+      extendPairing(remaining, [...pairs, [first, second]], totalCost);
     }
   }
 
-  search(players, [], 0);
+  extendPairing(players, [], 0);
   return best.pairs;
 }

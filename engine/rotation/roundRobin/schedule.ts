@@ -9,7 +9,7 @@ interface ScheduleSize {
   byeCount: number;
 }
 
-function modulo(value: number, divisor: number): number {
+function getModulo(value: number, divisor: number): number {
   return ((value % divisor) + divisor) % divisor;
 }
 
@@ -18,15 +18,15 @@ function getPartnerWithoutByes(seat: number, roundIndex: number, { seatCount }: 
   const ringSize = seatCount - 1;
   const axis = roundIndex % ringSize;
   if (seat === ringSize) return axis;
-  return seat === axis ? ringSize : modulo(2 * axis - seat, ringSize);
+  return seat === axis ? ringSize : getModulo(2 * axis - seat, ringSize);
 }
 
 /** The byes are consecutive seats on the axis, and advance by their own number each round. */
 function getPartnerAroundByes(seat: number, roundIndex: number, size: ScheduleSize) {
   const { seatCount, byeCount } = size;
   const firstByeSeat = byeCount * roundIndex;
-  if (modulo(seat - firstByeSeat, seatCount) < byeCount) return null;
-  return modulo(2 * firstByeSeat + byeCount - 1 - seat, seatCount);
+  if (getModulo(seat - firstByeSeat, seatCount) < byeCount) return null;
+  return getModulo(2 * firstByeSeat + byeCount - 1 - seat, seatCount);
 }
 
 /**
@@ -39,11 +39,11 @@ function getPartnerAcrossGroups(seat: number, roundIndex: number, size: Schedule
   const byeGroup = roundIndex % groupCount;
   const group = Math.floor(seat / groupSize);
   if (group === byeGroup) return null;
-  const partnerGroup = modulo(2 * byeGroup - group, groupCount);
+  const partnerGroup = getModulo(2 * byeGroup - group, groupCount);
   const cycleIndex = Math.floor(roundIndex / groupCount);
   return (
     partnerGroup * groupSize +
-    modulo(seat + (group < partnerGroup ? cycleIndex : -cycleIndex), groupSize)
+    getModulo(seat + (group < partnerGroup ? cycleIndex : -cycleIndex), groupSize)
   );
 }
 

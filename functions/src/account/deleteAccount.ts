@@ -1,6 +1,15 @@
 import { HttpsError } from "firebase-functions/https";
 import { MINUTE_MS, SECOND_MS } from "@/utils/time";
-import { collections, deleteDocuments } from "../collections";
+import {
+  deleteDocuments,
+  getEntitlementCollection,
+  getFeedbackCollection,
+  getLinkCollection,
+  getPlayerCollection,
+  getPurchaseCollection,
+  getRateLimitCollection,
+  getSessionCollection,
+} from "../collections";
 import { stopLink } from "../links/stopSharing";
 import { getOrganizerId, type Caller } from "../requests/callers";
 import { deleteCloudSession } from "./deleteCloudSession";
@@ -13,9 +22,8 @@ export async function deleteAccountData(uid: string): Promise<void> {
   const ownerFilter = ["ownerId", "==", uid] as const;
 
   // Write access is revoked first, because a second device's token is valid for up to an hour.
-  await collections.entitlements().doc(uid).delete();
-  const links = await collections
-    .links()
+  await getEntitlementCollection().doc(uid).delete();
+  const links = await getLinkCollection()
     .where(...ownerFilter)
     .get();
   for (const link of links.docs) {
@@ -23,18 +31,17 @@ export async function deleteAccountData(uid: string): Promise<void> {
     await link.ref.delete();
   }
 
-  const sessions = await collections
-    .sessions()
+  const sessions = await getSessionCollection()
     .where(...ownerFilter)
     .select()
     .get();
   for (const session of sessions.docs) await deleteCloudSession(session.id);
 
   await Promise.all([
-    deleteDocuments(collections.players().where(...ownerFilter)),
-    deleteDocuments(collections.feedback().where(...ownerFilter)),
-    deleteDocuments(collections.purchases().where(...ownerFilter)),
-    deleteDocuments(collections.rateLimits().where(...ownerFilter)),
+    deleteDocuments(getPlayerCollection().where(...ownerFilter)),
+    deleteDocuments(getFeedbackCollection().where(...ownerFilter)),
+    deleteDocuments(getPurchaseCollection().where(...ownerFilter)),
+    deleteDocuments(getRateLimitCollection().where(...ownerFilter)),
   ]);
 }
 

@@ -2,7 +2,12 @@ import { getFirestore } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import { resolveEntitlement } from "@/engine/plan/resolveEntitlement";
 import type { Entitlement } from "@/types/cloud";
-import { collections, hashDocumentId, readDocument } from "../collections";
+import {
+  getEntitlementCollection,
+  getPurchaseCollection,
+  hashDocumentId,
+  readDocument,
+} from "../collections";
 import { requireOrganizer, type Caller } from "../requests/callers";
 import type { RequestOf } from "../requests/defineCallable";
 import type { PurchaseVerifier, VerifiedPurchase } from "./PurchaseVerifier";
@@ -18,8 +23,8 @@ function applyPurchase(
   purchase: VerifiedPurchase,
 ): Promise<Entitlement> {
   const purchaseKey = hashDocumentId(purchase.purchaseId);
-  const bindingReference = collections.purchases().doc(purchaseKey);
-  const entitlementReference = collections.entitlements().doc(uid);
+  const bindingReference = getPurchaseCollection().doc(purchaseKey);
+  const entitlementReference = getEntitlementCollection().doc(uid);
 
   return getFirestore().runTransaction(async (transaction) => {
     const binding = (await transaction.get(bindingReference)).data();
@@ -47,9 +52,9 @@ async function refreshEntitlement(
   uid: string,
   verifier: PurchaseVerifier | null,
 ): Promise<Entitlement> {
-  const stored = await readDocument(collections.entitlements(), uid);
+  const stored = await readDocument(getEntitlementCollection(), uid);
   if (verifier && stored?.purchaseKey) {
-    const binding = await readDocument(collections.purchases(), stored.purchaseKey);
+    const binding = await readDocument(getPurchaseCollection(), stored.purchaseKey);
     const purchase = binding && (await verifier.verifyProof(binding.proof));
     if (purchase) return applyPurchase(uid, binding.proof, purchase);
   }

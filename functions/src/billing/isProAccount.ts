@@ -1,7 +1,7 @@
 import { resolveEntitlement } from "@/engine/plan/resolveEntitlement";
-import { collections, readDocument } from "../collections";
+import { getEntitlementCollection, readDocument } from "../collections";
 
 export async function isProAccount(uid: string): Promise<boolean> {
-  const stored = await readDocument(collections.entitlements(), uid);
+  const stored = await readDocument(getEntitlementCollection(), uid);
   return resolveEntitlement(stored, Date.now()).plan === "pro";
 }

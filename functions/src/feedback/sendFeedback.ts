@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@/utils/time";
 import { isProAccount } from "../billing/isProAccount";
-import { collections, readDocument } from "../collections";
+import { getFeedbackCollection, readDocument } from "../collections";
 import { findExistingOrganizer, getCallerNetwork, type Caller } from "../requests/callers";
 import type { RequestOf, ResponseOf } from "../requests/defineCallable";
 import { consumeRateLimit, type RateLimit } from "../requests/rateLimit";
@@ -12,7 +12,7 @@ export async function sendFeedback(
   { id, ...content }: RequestOf<"sendFeedback">,
   caller: Caller,
 ): Promise<ResponseOf<"sendFeedback">> {
-  const stored = await readDocument(collections.feedback(), id);
+  const stored = await readDocument(getFeedbackCollection(), id);
   if (stored) return { isPriority: stored.isPriority };
 
   const ownerId = await findExistingOrganizer(caller);
@@ -20,8 +20,7 @@ export async function sendFeedback(
   await consumeRateLimit(FEEDBACK_LIMIT, subject);
 
   const isPriority = ownerId !== null && (await isProAccount(ownerId));
-  await collections
-    .feedback()
+  await getFeedbackCollection()
     .doc(id)
     .set({ ...content, ownerId, isPriority, createdAt: Date.now() });
   return { isPriority };

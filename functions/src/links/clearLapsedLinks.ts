@@ -2,7 +2,12 @@ import { getFirestore, type QueryDocumentSnapshot } from "firebase-admin/firesto
 import * as logger from "firebase-functions/logger";
 import { DAY_MS } from "@/utils/time";
 import { deleteCloudSession } from "../account/deleteCloudSession";
-import { collections, type Link } from "../collections";
+import {
+  getEntitlementCollection,
+  getLinkCollection,
+  getSessionCollection,
+  type Link,
+} from "../collections";
 import { deleteSpectatorData, getOpenLinkId, UNSHARED_FIELDS } from "./sharedSession";
 
 /** Each share adds at most one link, so clearing two per share drains any backlog. */
@@ -13,13 +18,13 @@ const RETENTION_MS = 30 * DAY_MS;
 
 /** Unshares the link's session, and returns whether its cloud copy is now locked for deletion. */
 function releaseSession({ ownerId, sessionId }: Link): Promise<boolean> {
-  const sessionReference = collections.sessions().doc(sessionId);
+  const sessionReference = getSessionCollection().doc(sessionId);
   return getFirestore().runTransaction(async (transaction) => {
     const session = (await transaction.get(sessionReference)).data();
     if (session?.ownerId !== ownerId || getOpenLinkId(session) !== null) return false;
 
     // Only a purchase or an administrator creates an entitlement, and it outlives its expiry.
-    const hasEverBeenPro = (await transaction.get(collections.entitlements().doc(ownerId))).exists;
+    const hasEverBeenPro = (await transaction.get(getEntitlementCollection().doc(ownerId))).exists;
     const update = hasEverBeenPro ? UNSHARED_FIELDS : { ...UNSHARED_FIELDS, isDeleting: true };
     transaction.update(sessionReference, update);
     return !hasEverBeenPro;
@@ -39,7 +44,7 @@ async function clearLink(link: QueryDocumentSnapshot<Link>): Promise<void> {
 /** Clears the oldest lapsed links of any owner. A failure is logged and left for the next call. */
 export async function clearLapsedLinks(): Promise<void> {
   try {
-    const lapsedLinks = collections.links().where("sharedUntil", "<=", Date.now());
+    const lapsedLinks = getLinkCollection().where("sharedUntil", "<=", Date.now());
     const { docs } = await lapsedLinks.limit(BATCH_SIZE).get();
     await Promise.all(docs.map(clearLink));
   } catch (error) {

@@ -3,7 +3,13 @@ import { HttpsError } from "firebase-functions/https";
 import { HOUR_MS, MINUTE_MS } from "@/utils/time";
 import { getSpectatorUid } from "../account/users";
 import { isProAccount } from "../billing/isProAccount";
-import { collections, hasBeenPushed, readDocument, type Link } from "../collections";
+import {
+  getLinkCollection,
+  getSessionCollection,
+  hasBeenPushed,
+  readDocument,
+  type Link,
+} from "../collections";
 import {
   getCallerNetwork,
   getSpectatorClaims,
@@ -22,7 +28,7 @@ const MISS_LIMIT: RateLimit = { name: "unknownCode", maxCount: 20, windowMs: 10 
 
 async function requireLink(linkId: string, caller: Caller): Promise<Link> {
   const subject = { network: getCallerNetwork(caller) };
-  const link = await readDocument(collections.links(), linkId);
+  const link = await readDocument(getLinkCollection(), linkId);
   if (!link) {
     await consumeRateLimit(MISS_LIMIT, subject);
     throw new HttpsError("not-found", `Share code ${linkId} is unknown.`);
@@ -39,7 +45,7 @@ export async function joinSession(
 ): Promise<ResponseOf<"joinSession">> {
   const { ownerId, sessionId, isStopped } = await requireLink(linkId, caller);
   const [session, isOwnerPro] = await Promise.all([
-    readDocument(collections.sessions(), sessionId),
+    readDocument(getSessionCollection(), sessionId),
     isProAccount(ownerId),
   ]);
   if (!session || getOpenLinkId(session) !== linkId) {

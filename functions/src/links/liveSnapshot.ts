@@ -8,7 +8,7 @@ import {
   boardSessionSchema,
 } from "@/engine/link/boardSchemas";
 import type { LiveSnapshot, SessionDocument } from "@/types/cloud";
-import { collections } from "../collections";
+import { getCourtCollection, getMatchCollection, getSessionPlayerCollection } from "../collections";
 
 const SESSION_FIELDS = v.keyof(boardSessionSchema).options;
 const PLAYER_FIELDS = v.keyof(boardPlayerSchema).options;
@@ -23,10 +23,10 @@ async function readFields<T extends object, Field extends keyof T>(
 }
 
 export async function readLiveSnapshot(session: SessionDocument): Promise<LiveSnapshot> {
-  const liveMatches = collections.matches(session.id).where("status", "in", ["queued", "onCourt"]);
+  const liveMatches = getMatchCollection(session.id).where("status", "in", ["queued", "onCourt"]);
   const [sessionPlayers, courts, matches] = await Promise.all([
-    readFields(collections.sessionPlayers(session.id), PLAYER_FIELDS),
-    readFields(collections.courts(session.id), COURT_FIELDS),
+    readFields(getSessionPlayerCollection(session.id), PLAYER_FIELDS),
+    readFields(getCourtCollection(session.id), COURT_FIELDS),
     readFields(liveMatches, MATCH_FIELDS),
   ]);
   return { session: pick(session, SESSION_FIELDS), sessionPlayers, courts, matches };

@@ -3,7 +3,7 @@ import { HttpsError } from "firebase-functions/https";
 import type { Timestamp } from "@/types/records";
 import { HOUR_MS, MINUTE_MS } from "@/utils/time";
 import { isProAccount } from "../billing/isProAccount";
-import { collections } from "../collections";
+import { getLinkCollection, getSessionCollection } from "../collections";
 import { requireOrganizer, type Caller } from "../requests/callers";
 import type { RequestOf, ResponseOf } from "../requests/defineCallable";
 import { consumeRateLimit, type RateLimit } from "../requests/rateLimit";
@@ -20,8 +20,8 @@ const SHARE_LIMIT: RateLimit = { name: "share", maxCount: 20, windowMs: 10 * MIN
 
 /** Reserves the code and marks the session as shared, creating a stub if it has not been pushed. */
 function openLink(ownerId: string, { sessionId, shareCode }: ShareRequest): Promise<Timestamp> {
-  const sessionReference = collections.sessions().doc(sessionId);
-  const linkReference = collections.links().doc(shareCode);
+  const sessionReference = getSessionCollection().doc(sessionId);
+  const linkReference = getLinkCollection().doc(shareCode);
 
   return getFirestore().runTransaction(async (transaction) => {
     const link = (await transaction.get(linkReference)).data();
@@ -45,7 +45,7 @@ function openLink(ownerId: string, { sessionId, shareCode }: ShareRequest): Prom
 async function stopReplacedLinks(ownerId: string, request: ShareRequest): Promise<void> {
   const [isPro, links] = await Promise.all([
     isProAccount(ownerId),
-    collections.links().where("ownerId", "==", ownerId).where("sharedUntil", ">", Date.now()).get(),
+    getLinkCollection().where("ownerId", "==", ownerId).where("sharedUntil", ">", Date.now()).get(),
   ]);
   const replacedLinks = links.docs.filter((link) => {
     const { isStopped, sessionId } = link.data();

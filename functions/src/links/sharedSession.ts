@@ -1,6 +1,6 @@
 import { HttpsError } from "firebase-functions/https";
 import { deleteUserIfExists, getSpectatorUid } from "../account/users";
-import { collections, deleteDocuments, type StoredSession } from "../collections";
+import { deleteDocuments, getWatchCollection, type StoredSession } from "../collections";
 
 /** A session's link fields while it is not shared. */
 export const UNSHARED_FIELDS = { linkId: null, sharedUntil: null };
@@ -20,7 +20,7 @@ export function rejectForeignSession(session: StoredSession | undefined, uid: st
 /** Deletes a link's push tokens and its spectators' Auth user. */
 export async function deleteSpectatorData(linkId: string): Promise<void> {
   await Promise.all([
-    deleteDocuments(collections.watches(linkId)),
+    deleteDocuments(getWatchCollection(linkId)),
     deleteUserIfExists(getSpectatorUid(linkId)),
   ]);
 }

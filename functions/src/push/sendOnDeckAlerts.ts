@@ -2,7 +2,9 @@ import { getFirestore, type DocumentReference } from "firebase-admin/firestore";
 import type { PlayerId, SessionId } from "@/types/records";
 import { MINUTE_MS } from "@/utils/time";
 import {
-  collections,
+  getSessionCollection,
+  getSessionPlayerCollection,
+  getWatchCollection,
   hasBeenPushed,
   readDocument,
   type StoredSession,
@@ -44,7 +46,7 @@ function hasNewTurn({ before, after }: SessionChange): boolean {
  */
 function claimAlerts(sessionId: SessionId): Promise<ClaimedAlert[]> {
   return getFirestore().runTransaction(async (transaction) => {
-    const session = (await transaction.get(collections.sessions().doc(sessionId))).data();
+    const session = (await transaction.get(getSessionCollection().doc(sessionId))).data();
     if (!session) return [];
     const linkId = getOpenLinkId(session);
     const turns = getTurns(session);
@@ -52,7 +54,7 @@ function claimAlerts(sessionId: SessionId): Promise<ClaimedAlert[]> {
     if (linkId === null || playerIds.length === 0) return [];
 
     const { docs } = await transaction.get(
-      collections.watches(linkId).where("playerId", "in", playerIds),
+      getWatchCollection(linkId).where("playerId", "in", playerIds),
     );
     const alerts: ClaimedAlert[] = [];
     for (const document of docs) {
@@ -77,7 +79,7 @@ function releaseAlert({ reference, watch, turn }: ClaimedAlert): Promise<void> {
 async function sendAlert(sessionId: SessionId, alert: ClaimedAlert, senders: PushSenders) {
   const { playerId, platform, pushToken } = alert.watch;
   try {
-    const player = await readDocument(collections.sessionPlayers(sessionId), playerId);
+    const player = await readDocument(getSessionPlayerCollection(sessionId), playerId);
     if (!player) return;
     const outcome = await senders[platform].sendPush(pushToken, {
       title: "You're on deck",

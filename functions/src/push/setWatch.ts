@@ -1,5 +1,12 @@
 import { HttpsError } from "firebase-functions/https";
-import { collections, hasBeenPushed, hashDocumentId, readDocument } from "../collections";
+import {
+  getSessionCollection,
+  getSessionPlayerCollection,
+  getWatchCollection,
+  hasBeenPushed,
+  hashDocumentId,
+  readDocument,
+} from "../collections";
 import { getOpenLinkId } from "../links/sharedSession";
 import { getSpectatorClaims, type Caller } from "../requests/callers";
 import type { RequestOf } from "../requests/defineCallable";
@@ -10,7 +17,7 @@ const MAX_WATCHES_PER_LINK = 500;
 async function requireWatchedSession(caller: Caller) {
   const claims = getSpectatorClaims(caller);
   if (claims && claims.expiresAt > Date.now()) {
-    const session = await readDocument(collections.sessions(), claims.sessionId);
+    const session = await readDocument(getSessionCollection(), claims.sessionId);
     if (session && hasBeenPushed(session) && getOpenLinkId(session) === claims.linkId) {
       return { session, linkId: claims.linkId };
     }
@@ -19,7 +26,7 @@ async function requireWatchedSession(caller: Caller) {
 }
 
 async function checkWatchCapacity(linkId: string): Promise<void> {
-  const { count } = (await collections.watches(linkId).count().get()).data();
+  const { count } = (await getWatchCollection(linkId).count().get()).data();
   if (count >= MAX_WATCHES_PER_LINK) {
     throw new HttpsError("resource-exhausted", `Link ${linkId} already has ${count} watches.`);
   }
@@ -31,13 +38,13 @@ export async function setWatch(
   caller: Caller,
 ): Promise<null> {
   const { session, linkId } = await requireWatchedSession(caller);
-  const reference = collections.watches(linkId).doc(hashDocumentId(pushToken));
+  const reference = getWatchCollection(linkId).doc(hashDocumentId(pushToken));
   if (playerId === null) {
     await reference.delete();
     return null;
   }
 
-  if (!(await readDocument(collections.sessionPlayers(session.id), playerId))) {
+  if (!(await readDocument(getSessionPlayerCollection(session.id), playerId))) {
     throw new HttpsError("not-found", `Player ${playerId} is not in the session.`);
   }
   const previous = (await reference.get()).data();

@@ -1,6 +1,6 @@
 import { getFirestore } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
-import { collections, hashDocumentId, type RateLimitWindow } from "../collections";
+import { getRateLimitCollection, hashDocumentId, type RateLimitWindow } from "../collections";
 
 /** Allows `maxCount` events per subject in a fixed window that starts at the first event. */
 export interface RateLimit {
@@ -12,7 +12,7 @@ export interface RateLimit {
 type Subject = { ownerId: string } | { network: string };
 
 function getWindowReference(limit: RateLimit, subject: Subject) {
-  return collections.rateLimits().doc(hashDocumentId(JSON.stringify([limit.name, subject])));
+  return getRateLimitCollection().doc(hashDocumentId(JSON.stringify([limit.name, subject])));
 }
 
 /** Returns the window in force now, or throws if it is full. */
