@@ -4,6 +4,7 @@ import { Suspense } from "react";
 import { SpectatorScreen } from "@/screens/SpectatorScreen";
 import { SpectatorTvScreen } from "@/screens/SpectatorTvScreen";
 
+import { CoveredScreenFreeze } from "./CoveredScreenFreeze";
 import { getOrganizerComponent } from "./getOrganizerComponent";
 import { isOrganizerRoute } from "./linking";
 import type { RootStackParamList } from "./routes.types";
@@ -36,13 +37,15 @@ export function RootStack() {
         </>
       )}
       screenLayout={({ route: { params }, children }) => (
-        <ScreenBoundary>
-          {params && "sessionId" in params ? (
-            <SessionGate sessionId={params.sessionId}>{children}</SessionGate>
-          ) : (
-            children
-          )}
-        </ScreenBoundary>
+        <CoveredScreenFreeze>
+          <ScreenBoundary>
+            {params && "sessionId" in params ? (
+              <SessionGate sessionId={params.sessionId}>{children}</SessionGate>
+            ) : (
+              children
+            )}
+          </ScreenBoundary>
+        </CoveredScreenFreeze>
       )}
     >
       <Stack.Screen name="Home" component={HomeScreen} />

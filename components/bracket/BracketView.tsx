@@ -1,6 +1,8 @@
+import { memo } from "react";
 import type { BracketProgress } from "@/engine/bracket/progress";
 import { getChampionIndex } from "@/engine/bracket/progress";
 import { usePlayerNames } from "@/hooks/usePlayerNames";
+import { useSessionSelector } from "@/hooks/useStore";
 import { formatTeamName } from "@/utils/playerNames";
 import { ChampionCard } from "./ChampionCard";
 import { ContentColumn } from "./ContentColumn";
@@ -14,8 +16,12 @@ interface BracketViewProps {
   isPreview?: boolean;
 }
 
-export function BracketView({ progress, isPreview = false }: BracketViewProps) {
+export const BracketView = memo(function BracketView({
+  progress,
+  isPreview = false,
+}: BracketViewProps) {
   const names = usePlayerNames();
+  const isEnded = useSessionSelector((state) => state.session.endedAt !== null);
   const teamNames = progress.bracket.teams.map((team) => formatTeamName(names, team.playerIds));
   const championIndex = getChampionIndex(progress);
 
@@ -35,8 +41,8 @@ export function BracketView({ progress, isPreview = false }: BracketViewProps) {
         <EliminationTree progress={progress} />
       )}
       <ContentColumn>
-        <TeamList progress={progress} teamNames={teamNames} canWithdraw={!isPreview} />
+        <TeamList progress={progress} teamNames={teamNames} canWithdraw={!isPreview && !isEnded} />
       </ContentColumn>
     </>
   );
-}
+});

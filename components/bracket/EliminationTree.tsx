@@ -2,6 +2,7 @@ import range from "lodash/range";
 import { Fragment } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { BatchedItems } from "@/components/ui/BatchedItems";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { FIXED_COLORS, ROUND_COLORS } from "@/constants/palette";
@@ -12,6 +13,7 @@ import { FixtureCard } from "./FixtureCard";
 const CARD_WIDTH = 280;
 const CONNECTOR_WIDTH = 32;
 const ROW_HEIGHT = 156;
+const ROW_BATCH_SIZE = 4;
 
 interface ConnectorsProps {
   fixtureCount: number;
@@ -54,20 +56,22 @@ export function EliminationTree({ progress }: { progress: BracketProgress }) {
         const color = ROUND_COLORS[rounds.length - 1 - roundIndex] ?? ROUND_COLORS[0];
         return (
           <Fragment key={roundIndex}>
-            <View style={{ width: CARD_WIDTH * scale }}>
+            <View style={{ width: CARD_WIDTH }}>
               <View style={[styles.title, { backgroundColor: color }]}>
                 <Text variant="overline" color={FIXED_COLORS.white}>
                   {getRoundTitle(progress, roundIndex + 1)}
                 </Text>
               </View>
-              {fixtures.map((fixture) => (
-                <View
-                  key={fixture.index}
-                  style={[styles.cell, { height: height / fixtures.length }]}
-                >
-                  <FixtureCard progress={progress} fixture={fixture} />
-                </View>
-              ))}
+              <BatchedItems batchSize={Math.ceil(ROW_BATCH_SIZE / 2 ** roundIndex)}>
+                {fixtures.map((fixture) => (
+                  <View
+                    key={fixture.index}
+                    style={[styles.cell, { height: height / fixtures.length }]}
+                  >
+                    <FixtureCard progress={progress} fixture={fixture} />
+                  </View>
+                ))}
+              </BatchedItems>
             </View>
             {fixtures.length > 1 && (
               <Connectors fixtureCount={fixtures.length} height={height} color={color} />

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { BatchedItems } from "@/components/ui/BatchedItems";
 import { Card } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
@@ -8,6 +9,8 @@ import type { BracketProgress } from "@/engine/bracket/progress";
 import { getTeamStandings } from "@/engine/bracket/roundRobin";
 import { describeWinLoss, formatPointDifference, formatWinLoss } from "@/engine/stats/formatStats";
 import { TeamLine } from "./TeamLine";
+
+const ROW_BATCH_SIZE = 12;
 
 interface RoundRobinTableProps {
   progress: BracketProgress;
@@ -44,25 +47,27 @@ export function RoundRobinTable({ progress, teamNames }: RoundRobinTableProps) {
               Points
             </Text>
           </View>
-          {getTeamStandings(teamNames.length, fixtures).map((standing, index) => (
-            <TeamLine
-              key={standing.teamIndex}
-              position={index + 1}
-              teamName={teamNames[standing.teamIndex] ?? ""}
-            >
-              <Text
-                variant="bodyStrong"
-                isTabular
-                aria-label={describeWinLoss(standing)}
-                style={styles.figure}
+          <BatchedItems batchSize={ROW_BATCH_SIZE}>
+            {getTeamStandings(teamNames.length, fixtures).map((standing, index) => (
+              <TeamLine
+                key={standing.teamIndex}
+                position={index + 1}
+                teamName={teamNames[standing.teamIndex] ?? ""}
               >
-                {formatWinLoss(standing)}
-              </Text>
-              <Text isMuted isTabular style={styles.figure}>
-                {formatPointDifference(standing.pointDifference)}
-              </Text>
-            </TeamLine>
-          ))}
+                <Text
+                  variant="bodyStrong"
+                  isTabular
+                  aria-label={describeWinLoss(standing)}
+                  style={styles.figure}
+                >
+                  {formatWinLoss(standing)}
+                </Text>
+                <Text isMuted isTabular style={styles.figure}>
+                  {formatPointDifference(standing.pointDifference)}
+                </Text>
+              </TeamLine>
+            ))}
+          </BatchedItems>
         </View>
         <Text variant="detail" isMuted>
           Equal wins go by head-to-head, then point difference.

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { BatchedItems } from "@/components/ui/BatchedItems";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
@@ -8,6 +9,8 @@ import { StatusPill } from "@/components/ui/StatusPill";
 import { getRemainingTeamIndexes, type BracketProgress } from "@/engine/bracket/progress";
 import { useCommand } from "@/hooks/useCommand";
 import { TeamLine } from "./TeamLine";
+
+const TEAM_BATCH_SIZE = 8;
 
 interface TeamListProps {
   progress: BracketProgress;
@@ -45,11 +48,13 @@ export function TeamList({ progress, teamNames, canWithdraw }: TeamListProps) {
     <Section title="Teams by seed">
       <Card>
         <View>
-          {teamNames.map((teamName, teamIndex) => (
-            <TeamLine key={teamIndex} position={teamIndex + 1} teamName={teamName}>
-              {renderAction(teamIndex)}
-            </TeamLine>
-          ))}
+          <BatchedItems batchSize={TEAM_BATCH_SIZE}>
+            {teamNames.map((teamName, teamIndex) => (
+              <TeamLine key={teamIndex} position={teamIndex + 1} teamName={teamName}>
+                {renderAction(teamIndex)}
+              </TeamLine>
+            ))}
+          </BatchedItems>
         </View>
       </Card>
       {withdrawingIndex !== null && (

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { PlayerSeat } from "@/components/match/PlayerSeat";
+import { BatchedItems } from "@/components/ui/BatchedItems";
 import { SearchField } from "@/components/ui/SearchField";
 import { Text } from "@/components/ui/Text";
 import { searchPlayers } from "@/engine/roster/playerSearch";
@@ -14,6 +15,7 @@ import { getPlayerLocations } from "./playerLocations";
 const MIN_SEARCHABLE_COUNT = 9;
 // A sheet's content is not virtualized.
 const MAX_ROW_COUNT = 30;
+const ROW_BATCH_SIZE = 12;
 
 interface PlayerPickerProps {
   playerIds: PlayerId[];
@@ -34,20 +36,22 @@ export function PlayerPicker({ playerIds, onPick }: PlayerPickerProps) {
         <SearchField label="Search players" value={query} onChangeText={setQuery} />
       )}
       <View>
-        {matchingIds.slice(0, MAX_ROW_COUNT).map((playerId) => (
-          <PlayerSeat
-            key={playerId}
-            playerId={playerId}
-            names={names}
-            description={locations.get(playerId)}
-            trailing={
-              <Text variant="detail" isMuted>
-                {locations.get(playerId)}
-              </Text>
-            }
-            onPlayerPress={onPick}
-          />
-        ))}
+        <BatchedItems batchSize={ROW_BATCH_SIZE}>
+          {matchingIds.slice(0, MAX_ROW_COUNT).map((playerId) => (
+            <PlayerSeat
+              key={playerId}
+              playerId={playerId}
+              names={names}
+              description={locations.get(playerId)}
+              trailing={
+                <Text variant="detail" isMuted>
+                  {locations.get(playerId)}
+                </Text>
+              }
+              onPlayerPress={onPick}
+            />
+          ))}
+        </BatchedItems>
       </View>
       {matchingIds.length === 0 && (
         <Text isMuted isCentered>
