@@ -1,6 +1,6 @@
 import type { SessionState } from "@/types/session";
 
-import { useSessionSelector } from "./useStore";
+import { useFocusedSessionSelector } from "./useFocusedSessionSelector";
 
 const COMPARED_KEYS = [
   "session",
@@ -26,8 +26,8 @@ function hasSameLineups(first: SessionState, second: SessionState): boolean {
 
 /**
  * The session as of its last change other than a score tap, so a tap does not re-render the caller.
- * The live scores of matches on court may be stale.
+ * The live scores of matches on court may be stale, and so may all of it on a screen out of focus.
  */
 export function useLineupState(): SessionState {
-  return useSessionSelector((state) => state, hasSameLineups);
+  return useFocusedSessionSelector((state) => state, hasSameLineups);
 }

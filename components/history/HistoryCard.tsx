@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { MatchCard } from "@/components/match/MatchCard";
@@ -9,18 +9,17 @@ import { RADIUS } from "@/constants/layout";
 import { getWinningSide } from "@/engine/records/match";
 import { describeResult } from "@/engine/stats/describeResult";
 import type { HistoryEntry } from "@/engine/stats/matchHistory";
-import type { FinishedMatch } from "@/types/records";
+import type { FinishedMatch, MatchId } from "@/types/records";
 import { formatTimeOfDay } from "@/utils/dates";
 import type { PlayerNames } from "@/utils/playerNames";
 import { formatMinutes, MINUTE_MS } from "@/utils/time";
 
-interface HistoryCardProps {
-  entry: HistoryEntry;
+interface HistoryCardProps extends HistoryEntry {
   names: PlayerNames;
   courtLabel: string | undefined;
   /** A button in the card's header. */
   action: ReactNode;
-  onPress: () => void;
+  onSelect: (matchId: MatchId) => void;
 }
 
 function describeSetting({ placement, result }: FinishedMatch, courtLabel?: string): string {
@@ -29,8 +28,14 @@ function describeSetting({ placement, result }: FinishedMatch, courtLabel?: stri
   return [courtLabel, formatTimeOfDay(result.finishedAt), duration].filter(Boolean).join(" · ");
 }
 
-export function HistoryCard({ entry, names, courtLabel, action, onPress }: HistoryCardProps) {
-  const { match, matchNumber } = entry;
+export const HistoryCard = memo(function HistoryCard({
+  match,
+  matchNumber,
+  names,
+  courtLabel,
+  action,
+  onSelect,
+}: HistoryCardProps) {
   const { teamA, teamB, result } = match;
   const winningSide = result.isStruck ? null : getWinningSide(result);
   const subtitle = describeSetting(match, courtLabel);
@@ -61,6 +66,7 @@ export function HistoryCard({ entry, names, courtLabel, action, onPress }: Histo
   }
 
   const title = `Match ${matchNumber}`;
+  const onPress = () => onSelect(match.id);
   return (
     <MatchCard
       title={title}
@@ -74,7 +80,7 @@ export function HistoryCard({ entry, names, courtLabel, action, onPress }: Histo
       </Touchable>
     </MatchCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   teams: { borderRadius: RADIUS.small },

@@ -5,6 +5,7 @@ import { ResultsList } from "@/components/stats/ResultsList";
 import { Button } from "@/components/ui/Button";
 import { getUndoableMatch } from "@/engine/records/history";
 import { getDisplayNames } from "@/engine/roster/displayNames";
+import { findMatchCourt } from "@/engine/session/courts";
 import { getMatchHistory, type HistoryEntry } from "@/engine/stats/matchHistory";
 import { useFocusedSessionSelector } from "@/hooks/useFocusedSessionSelector";
 import { useUndoLast } from "@/hooks/useUndoLast";
@@ -34,30 +35,27 @@ export function MatchHistory() {
     return <NoResults icon="time" tone="amber" hint="Each result is listed here, latest first." />;
   }
 
-  const renderEntry = ({ item: entry }: { item: HistoryEntry }) => {
-    const { id, placement } = entry.match;
-    return (
-      <HistoryCard
-        entry={entry}
-        names={names}
-        courtLabel={courts[placement.courtId ?? ""]?.label}
-        onPress={() => setSelectedId(id)}
-        action={
-          id === undoableId && (
-            <Button
-              label="Undo"
-              icon="arrow-undo"
-              variant="tonal"
-              tone="amber"
-              isCompact
-              isDisabled={!canUndo}
-              onPress={undoLast}
-            />
-          )
-        }
-      />
-    );
-  };
+  const renderEntry = ({ item: entry }: { item: HistoryEntry }) => (
+    <HistoryCard
+      {...entry}
+      names={names}
+      courtLabel={findMatchCourt(courts, entry.match)?.label}
+      onSelect={setSelectedId}
+      action={
+        entry.match.id === undoableId && (
+          <Button
+            label="Undo"
+            icon="arrow-undo"
+            variant="tonal"
+            tone="amber"
+            isCompact
+            isDisabled={!canUndo}
+            onPress={undoLast}
+          />
+        )
+      }
+    />
+  );
 
   return (
     <>

@@ -41,7 +41,7 @@ export function Leaderboard({ header }: LeaderboardProps) {
   );
   const items = useMemo(() => [HEADER_ITEM, ...sortLeaderboard(rows, sort)], [rows, sort]);
   const names = getDisplayNames(sessionPlayers);
-  const layout = getTableLayout(width, fontScale);
+  const layout = useMemo(() => getTableLayout(width, fontScale), [width, fontScale]);
 
   if (rows.every((row) => row.rank === null)) {
     return <NoResults icon="trophy" tone="green" hint="Standings appear after the first result." />;

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PlayerName } from "@/components/match/PlayerName";
@@ -36,7 +37,7 @@ function describeRow(row: LeaderboardRow, name: DisplayName): string {
   ].join(", ");
 }
 
-export function TableRow({ row, name, layout, isLast }: TableRowProps) {
+export const TableRow = memo(function TableRow({ row, name, layout, isLast }: TableRowProps) {
   const { colors, tones } = useTheme();
   const figureProps = {
     variant: "label",
@@ -88,7 +89,7 @@ export function TableRow({ row, name, layout, isLast }: TableRowProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.xs },

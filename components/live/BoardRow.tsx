@@ -31,7 +31,7 @@ export function BoardRow({ item, onOpenSheet, onCommands, ...playerProps }: Boar
                 {entry && (
                   <LiveCourtCard
                     {...entry}
-                    {...playerProps}
+                    onPlayerPress={playerProps.onPlayerPress}
                     onOpenSheet={onOpenSheet}
                     onCommands={onCommands}
                   />

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { LinkOfflineNote } from "@/components/share/LinkOfflineNote";
 import { Note } from "@/components/ui/Note";
 import { SPACING } from "@/constants/layout";
+import { getDisplayNames } from "@/engine/roster/displayNames";
 import { explainUnmatchable, findUnmatchablePlayers } from "@/engine/rotation/explain";
 import { getUsableCourts } from "@/engine/session/courts";
 import { filterEmptyCourts, getMatchesOnCourt } from "@/engine/session/queue";
-import { usePlayerNames } from "@/hooks/usePlayerNames";
 import type { Plan, SessionState } from "@/types/session";
 import { getPlayerName } from "@/utils/playerNames";
 
@@ -31,7 +31,7 @@ export function BoardSummary({
   onCommands,
 }: BoardSummaryProps) {
   const navigation = useNavigation();
-  const names = usePlayerNames();
+  const names = getDisplayNames(state.sessionPlayers);
   const { id: sessionId, isLastGames } = state.session;
   const courts = getUsableCourts(state.courts, plan);
   const inPlayCount = getMatchesOnCourt(state).length;

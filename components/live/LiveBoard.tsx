@@ -4,15 +4,16 @@ import { memo, useCallback, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/context/ThemeContext";
+import { getDisplayNames } from "@/engine/roster/displayNames";
 import { useClockSelector } from "@/hooks/useClockSelector";
 import { useCommand } from "@/hooks/useCommand";
 import { useCooldown } from "@/hooks/useCooldown";
 import { useLineupState } from "@/hooks/useLineupState";
-import { usePlayerNames } from "@/hooks/usePlayerNames";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectPlan } from "@/slices/planSlice";
 import type { SessionCommand } from "@/types/commands";
+import type { SessionState } from "@/types/session";
 import { MINUTE_MS } from "@/utils/time";
 
 import {
@@ -30,13 +31,17 @@ import type { OpenSheet } from "./live.types";
 import { QueueDock } from "./QueueDock";
 import { QUEUE_PANEL_WIDTH, useBoardLayout } from "./useBoardLayout";
 
-/** The courts and the queue: one list over a dock, or two lists side by side. */
-export const LiveBoard = memo(function LiveBoard({ onOpenSheet }: { onOpenSheet: OpenSheet }) {
+interface BoardViewProps {
+  state: SessionState;
+  onOpenSheet: OpenSheet;
+}
+
+// Separate from `LiveBoard`, which also renders whenever its tab gains or loses focus.
+const BoardView = memo(function BoardView({ state, onOpenSheet }: BoardViewProps) {
   const { colors } = useTheme();
   const { isWide, hasQueuePanel, columnCount } = useBoardLayout();
   const isMotionReduced = useReducedMotion();
-  const state = useLineupState();
-  const names = usePlayerNames();
+  const names = getDisplayNames(state.sessionPlayers);
   const plan = useAppSelector(selectPlan);
   // Estimated waits are shown to the minute.
   const now = useClockSelector((time) => time - (time % MINUTE_MS));
@@ -103,6 +108,12 @@ export const LiveBoard = memo(function LiveBoard({ onOpenSheet }: { onOpenSheet:
     </View>
   );
 });
+
+/** The courts and the queue: one list over a dock, or two lists side by side. */
+export function LiveBoard({ onOpenSheet }: { onOpenSheet: OpenSheet }) {
+  const state = useLineupState();
+  return <BoardView state={state} onOpenSheet={onOpenSheet} />;
+}
 
 const styles = StyleSheet.create({
   board: { flex: 1, flexDirection: "row" },

@@ -1,19 +1,21 @@
+import isEqual from "lodash/isEqual";
+import pick from "lodash/pick";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { CourtCard } from "@/components/court/CourtCard";
 import { CardAction } from "@/components/match/CardAction";
+import { getPlayerIds } from "@/engine/records/match";
+import { getDisplayNames } from "@/engine/roster/displayNames";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useSessionSelector } from "@/hooks/useStore";
 import { upgradeOpened } from "@/slices/upgradeSlice";
 import type { PlayerId } from "@/types/records";
-import type { PlayerNames } from "@/utils/playerNames";
 
 import type { CourtEntry } from "./boardItems";
 import type { BoardHandlers } from "./live.types";
 
 interface LiveCourtCardProps extends CourtEntry, BoardHandlers {
-  names: PlayerNames;
   onPlayerPress: (playerId: PlayerId) => void;
 }
 
@@ -23,12 +25,16 @@ export const LiveCourtCard = memo(function LiveCourtCard({
   matchId,
   isOverPlanLimit,
   note,
-  names,
   onPlayerPress,
   onOpenSheet,
   onCommands,
 }: LiveCourtCardProps) {
   const match = useSessionSelector((state) => (matchId ? state.liveMatches[matchId] : undefined));
+  // Only this match's names, so that a new player does not re-render every court.
+  const names = useSessionSelector(
+    (state) => pick(getDisplayNames(state.sessionPlayers), match ? getPlayerIds(match) : []),
+    isEqual,
+  );
   const dispatch = useAppDispatch();
   const runCommand = useCommand();
 

@@ -1,4 +1,6 @@
+import { lruMemoize } from "@reduxjs/toolkit";
 import groupBy from "lodash/groupBy";
+import isEqual from "lodash/isEqual";
 import sortBy from "lodash/sortBy";
 
 import { memoizeByIdentity } from "@/engine/memoizeByIdentity";
@@ -7,6 +9,7 @@ import type { PlayerId } from "@/types/records";
 import { foldCaseAndAccents } from "@/utils/text";
 
 type NamedPlayers = Record<PlayerId, BoardPlayer>;
+type UniqueName = Pick<BoardPlayer, "id" | "name">;
 
 interface ComparableName {
   id: PlayerId;
@@ -21,12 +24,16 @@ const VISIBLE_PREFIX_LENGTH = 8;
 const PREFERRED_DISCRIMINATOR_LENGTH = 8;
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
 
-/** Returns the same object for the same `sessionPlayers` object. */
-export const getDisplayNames = memoizeByIdentity(buildDisplayNames);
+const buildDisplayNamesIfChanged = lruMemoize(buildDisplayNames, isEqual);
 
-function buildDisplayNames(sessionPlayers: NamedPlayers): Record<PlayerId, DisplayName> {
+/** Returns the same object until a name changes, so that a check-in does not re-render every card. */
+export const getDisplayNames = memoizeByIdentity((sessionPlayers: NamedPlayers) =>
+  buildDisplayNamesIfChanged(numberEqualNames(Object.values(sessionPlayers))),
+);
+
+function buildDisplayNames(uniqueNames: UniqueName[]): Record<PlayerId, DisplayName> {
   const displayNames: Record<PlayerId, DisplayName> = {};
-  const names = numberEqualNames(Object.values(sessionPlayers));
+  const names = uniqueNames.map(toComparableName);
   for (const group of Object.values(groupBy(names, getVisiblePrefix))) {
     // In sorted order, the name most similar to each name is one of its two neighbours.
     const sorted = sortBy(group, ({ folded }) => folded.join(""));
@@ -43,7 +50,7 @@ function buildDisplayNames(sessionPlayers: NamedPlayers): Record<PlayerId, Displ
   return displayNames;
 }
 
-function toComparableName(id: PlayerId, name: string): ComparableName {
+function toComparableName({ id, name }: UniqueName): ComparableName {
   const characters = name.match(/\P{M}\p{M}*/gu) ?? [];
   return { id, characters, folded: characters.map(foldCaseAndAccents) };
 }
@@ -52,12 +59,12 @@ function toComparableName(id: PlayerId, name: string): ComparableName {
  * The roster refuses equal names, but a deleted player keeps theirs, and two devices can each add
  * one while offline. The only one of them who is present needs no number.
  */
-function numberEqualNames(players: BoardPlayer[]): ComparableName[] {
+function numberEqualNames(players: BoardPlayer[]): UniqueName[] {
   const isAbsent = (player: BoardPlayer) => player.attendance.status === "checkedOut";
   return Object.values(groupBy(players, ({ name }) => foldCaseAndAccents(name))).flatMap((group) =>
     sortBy(group, isAbsent, "id").map((player, index, [, second]) => {
       const isOnlyOne = !second || (!isAbsent(player) && isAbsent(second));
-      return toComparableName(player.id, isOnlyOne ? player.name : `${player.name} (${index + 1})`);
+      return { id: player.id, name: isOnlyOne ? player.name : `${player.name} (${index + 1})` };
     }),
   );
 }

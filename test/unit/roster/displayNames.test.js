@@ -61,9 +61,10 @@ test("the spoken name includes the discriminator", () => {
   ]);
 });
 
-test("the result is cached by identity", () => {
-  const players = createPlayers(["Ana"]);
-  expect(getDisplayNames(players)).toBe(getDisplayNames(players));
+test("a change of attendance returns the same object", () => {
+  const players = createPlayers(["Ana", "Ben"]);
+  const withAnaOnBreak = { ...players, p0: { ...players.p0, attendance: { status: "onBreak" } } };
+  expect(getDisplayNames(withAnaOnBreak)).toBe(getDisplayNames(players));
 });
 
 test("players who share a first name always have different discriminators", () => {
