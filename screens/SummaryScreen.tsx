@@ -9,6 +9,7 @@ import { EndSessionButton } from "@/components/summary/EndSessionButton";
 import { ExportBar } from "@/components/summary/ExportBar";
 import { FairnessPanel } from "@/components/summary/FairnessPanel";
 import { SessionOverview } from "@/components/summary/SessionOverview";
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Screen } from "@/components/ui/Screen";
 import { SegmentedChoice } from "@/components/ui/SegmentedChoice";
 import { SPACING } from "@/constants/layout";
@@ -29,20 +30,24 @@ export function SummaryScreen() {
       isScrollable={false}
       header={<ResultsHeader title="Session summary" actions={<ShareResultsButton />} />}
       footer={
-        <View style={styles.footer}>
-          <ExportBar style={styles.footerItem} />
-          {!isEnded && <EndSessionButton style={styles.footerItem} />}
-        </View>
+        <FontScaleLimit>
+          <View style={styles.footer}>
+            <ExportBar style={styles.footerItem} />
+            {!isEnded && <EndSessionButton style={styles.footerItem} />}
+          </View>
+        </FontScaleLimit>
       }
     >
-      <SegmentedChoice
-        label="Summary section"
-        isLabelHidden
-        options={SECTIONS}
-        value={section}
-        onChange={setSection}
-        style={styles.sections}
-      />
+      <FontScaleLimit>
+        <SegmentedChoice
+          label="Summary section"
+          isLabelHidden
+          options={SECTIONS}
+          value={section}
+          onChange={setSection}
+          style={styles.sections}
+        />
+      </FontScaleLimit>
       {section === "leaderboard" && <Leaderboard header={<SessionOverview />} />}
       {section === "history" && <MatchHistory />}
       {section === "fairness" && <FairnessPanel />}

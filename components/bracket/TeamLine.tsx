@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADIUS.pill,
   },
-  name: { flex: 1, paddingVertical: SPACING.xs },
+  name: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -23,17 +24,19 @@ export function TimeUpBanner({ title, onDismiss }: TimeUpBannerProps) {
   };
 
   return (
-    <View role="alert" style={[styles.banner, safePadding, { backgroundColor: colors.danger }]}>
-      <Touchable aria-label={`${title}. Dismiss`} onPress={onDismiss} style={styles.content}>
-        <Icon name="alarm" size={26} color={colors.onDanger} />
-        <Text variant="section" color={colors.onDanger} style={styles.title}>
-          {title}
-        </Text>
-        <Text variant="label" color={colors.onDanger}>
-          Dismiss
-        </Text>
-      </Touchable>
-    </View>
+    <FontScaleLimit>
+      <View role="alert" style={[styles.banner, safePadding, { backgroundColor: colors.danger }]}>
+        <Touchable aria-label={`${title}. Dismiss`} onPress={onDismiss} style={styles.content}>
+          <Icon name="alarm" size={26} color={colors.onDanger} />
+          <Text variant="section" color={colors.onDanger} style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="label" color={colors.onDanger}>
+            Dismiss
+          </Text>
+        </Touchable>
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -49,11 +50,13 @@ export function CountTiles({
   onWaitingPress,
 }: CountTilesProps) {
   return (
-    <View style={styles.tiles}>
-      <CountTile label="in play" count={inPlayCount} tone="amber" />
-      <CountTile label="open" count={openCount} tone="green" />
-      <CountTile label="waiting" count={waitingCount} tone="neutral" onPress={onWaitingPress} />
-    </View>
+    <FontScaleLimit>
+      <View style={styles.tiles}>
+        <CountTile label="in play" count={inPlayCount} tone="amber" />
+        <CountTile label="open" count={openCount} tone="green" />
+        <CountTile label="waiting" count={waitingCount} tone="neutral" onPress={onWaitingPress} />
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
 
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Note } from "@/components/ui/Note";
 import { getCourtsToHold } from "@/engine/session/holdOffer";
 import { useSessionSelector } from "@/hooks/useStore";
@@ -24,13 +25,15 @@ export function HoldOffer({ plan, now, onCommands }: HoldOfferProps) {
     showToast("One court will wait for another to finish");
   };
   return (
-    <Note
-      tone="green"
-      icon="shuffle"
-      message="Same groups every game?"
-      action={{ label: "Hold to mix", onPress: holdCourts }}
-      style={styles.offer}
-    />
+    <FontScaleLimit>
+      <Note
+        tone="green"
+        icon="shuffle"
+        message="Same groups every game?"
+        action={{ label: "Hold to mix", onPress: holdCourts }}
+        style={styles.offer}
+      />
+    </FontScaleLimit>
   );
 }
 

@@ -23,6 +23,8 @@ interface ToolbarButtonProps {
   tone?: Tone;
   hasPaidMark?: boolean;
   isDisabled?: boolean;
+  /** Keeps the label on one line when large text makes the others wrap. */
+  isSingleLine?: boolean;
   onPress: () => void;
 }
 
@@ -31,7 +33,14 @@ interface LiveToolbarProps {
   style: StyleProp<ViewStyle>;
 }
 
-function ToolbarButton({ label, icon, tone, hasPaidMark, ...touchableProps }: ToolbarButtonProps) {
+function ToolbarButton({
+  label,
+  icon,
+  tone,
+  hasPaidMark,
+  isSingleLine,
+  ...touchableProps
+}: ToolbarButtonProps) {
   const { colors, tones } = useTheme();
   const toneColors = tone && tones[tone];
 
@@ -39,7 +48,10 @@ function ToolbarButton({ label, icon, tone, hasPaidMark, ...touchableProps }: To
     <Touchable
       aria-label={label}
       {...touchableProps}
-      style={[styles.button, { backgroundColor: toneColors?.fill }]}
+      style={[
+        styles.button,
+        { flexShrink: isSingleLine ? 0 : 1, backgroundColor: toneColors?.fill },
+      ]}
     >
       <View style={styles.icon}>
         <Icon name={icon} color={toneColors?.text ?? colors.primary} />
@@ -77,12 +89,14 @@ export function LiveToolbar({ onOpenSheet, style }: LiveToolbarProps) {
       <ToolbarButton
         label="+ Court"
         icon="grid-outline"
+        isSingleLine
         isDisabled={isCoolingDown}
         onPress={() => runWithCooldown(addCourt)}
       />
       <ToolbarButton
         label="+ Player"
         icon="person-outline"
+        isSingleLine
         onPress={() => onOpenSheet({ type: "addPlayer" })}
       />
       <ToolbarButton
@@ -106,7 +120,6 @@ const styles = StyleSheet.create({
   toolbar: { flexDirection: "row" },
   button: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     alignItems: "center",

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -58,21 +59,23 @@ export function MatchCard({
       aria-label={title}
       style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }, style]}
     >
-      <View style={[styles.header, { backgroundColor: fill, borderTopColor: accent }]}>
-        {titleAction ? (
-          <Touchable
-            aria-label={titleAction.label}
-            onPress={titleAction.onPress}
-            style={[styles.titleArea, styles.titleButton]}
-          >
-            {titles}
-          </Touchable>
-        ) : (
-          <View style={styles.titleArea}>{titles}</View>
-        )}
-        {status ? <View style={styles.status}>{status}</View> : null}
-        {action ? <View style={styles.action}>{action}</View> : null}
-      </View>
+      <FontScaleLimit>
+        <View style={[styles.header, { backgroundColor: fill, borderTopColor: accent }]}>
+          {titleAction ? (
+            <Touchable
+              aria-label={titleAction.label}
+              onPress={titleAction.onPress}
+              style={[styles.titleArea, styles.titleButton]}
+            >
+              {titles}
+            </Touchable>
+          ) : (
+            <View style={styles.titleArea}>{titles}</View>
+          )}
+          {status ? <View style={styles.status}>{status}</View> : null}
+          {action ? <View style={styles.action}>{action}</View> : null}
+        </View>
+      </FontScaleLimit>
       <View style={styles.body}>{children}</View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { useCallback, useImperativeHandle, useState, type Ref } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Note } from "@/components/ui/Note";
 import type { Tone } from "@/constants/palette";
 import { getScoreError, isUnusualScore, type ScoreRules } from "@/engine/scoring/score";
@@ -76,6 +77,10 @@ export function ScoreForm({
     [rules],
   );
 
+  // A chip stands for the loser's score until time is up, and for either team's after that.
+  const hasSelectedChip = (side: TeamSide) =>
+    (winner !== null && winner !== side) || (rules.isTimeUp && score[`score${side}`] > 0);
+
   const renderTeam = (playerIds: PlayerId[], side: TeamSide) => (
     <TeamScoreInput
       side={side}
@@ -84,17 +89,18 @@ export function ScoreForm({
       text={draft[side]}
       points={score[`score${side}`]}
       targetScore={rules.targetScore}
-      outcome={winner && (winner === side ? "won" : "lost")}
+      isWinner={winner === side}
+      hasSelectedChip={hasSelectedChip(side)}
       onTextChange={(text) => setDraft({ ...draft, [side]: text })}
       onChipPress={handleChipPress}
     />
   );
 
   return (
-    <>
+    <FontScaleLimit>
       <Note {...getGuidance(score, rules, hasSubmitted)} style={styles.guidance} />
       <TeamColumns teams={teams} renderTeam={renderTeam} ruleLeadLength={10} />
-    </>
+    </FontScaleLimit>
   );
 }
 

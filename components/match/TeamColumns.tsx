@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import { useIsLargeText } from "@/components/ui/FontScaleLimit";
+import { SPACING } from "@/constants/layout";
 import type { PlayerId, Teams, TeamSide } from "@/types/records";
 
 import { VsRule } from "./VsRule";
@@ -18,8 +19,9 @@ interface TeamColumnsProps {
 
 /** Lays out two teams on either side of the net, or stacks them where that would not fit. */
 export function TeamColumns({ teams, renderTeam, ruleLeadLength }: TeamColumnsProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && fontScale <= MAX_COMPACT_FONT_SCALE;
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && !isLargeText;
 
   return (
     <View style={[styles.teams, isSideBySide && styles.row]}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
+import { useIsLargeText } from "@/components/ui/FontScaleLimit";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { FIXED_COLORS } from "@/constants/palette";
@@ -30,25 +31,28 @@ export function TeamRow({
   isLive = false,
 }: TeamRowProps) {
   const { colors, tones } = useTheme();
+  const isSideBySide = !useIsLargeText();
   const isAccented = isWinner || isLive;
   const { accent, fill } = tones[isWinner ? "green" : "amber"];
 
   return (
     <View style={[styles.row, isWinner && { backgroundColor: fill, borderLeftColor: accent }]}>
-      {playerIds.length === 0 && (
-        <Text variant="detail" isMuted style={styles.placeholder}>
-          {placeholder}
-        </Text>
-      )}
-      {playerIds.map((playerId) => {
-        const name = getPlayerName(names, playerId);
-        return (
-          <View key={playerId} style={styles.player}>
-            <Avatar name={name.text} size={26} />
-            <PlayerName name={name} variant="label" numberOfLines={2} />
-          </View>
-        );
-      })}
+      <View style={[styles.players, isSideBySide && styles.sideBySide]}>
+        {playerIds.length === 0 && (
+          <Text variant="detail" isMuted style={styles.placeholder}>
+            {placeholder}
+          </Text>
+        )}
+        {playerIds.map((playerId) => {
+          const name = getPlayerName(names, playerId);
+          return (
+            <View key={playerId} style={[styles.player, isSideBySide && styles.column]}>
+              <Avatar name={name.text} size={26} />
+              <PlayerName name={name} variant="label" numberOfLines={isSideBySide ? 2 : 1} />
+            </View>
+          );
+        })}
+      </View>
       {score !== undefined && (
         <View style={[styles.scoreBox, { backgroundColor: isAccented ? accent : colors.inset }]}>
           <Text variant="cardTitle" isTabular color={isAccented ? FIXED_COLORS.ink : undefined}>
@@ -71,8 +75,11 @@ const styles = StyleSheet.create({
     borderLeftColor: "transparent",
     borderRadius: RADIUS.small,
   },
-  placeholder: { flex: 1, fontStyle: "italic" },
-  player: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6 },
+  players: { flex: 1, columnGap: 6 },
+  sideBySide: { flexDirection: "row" },
+  column: { flex: 1 },
+  placeholder: { flexShrink: 1, fontStyle: "italic" },
+  player: { flexDirection: "row", alignItems: "center", gap: 6 },
   scoreBox: {
     minWidth: 34,
     minHeight: 28,

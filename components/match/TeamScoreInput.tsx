@@ -23,8 +23,9 @@ interface TeamScoreInputProps {
   /** `text` as a number, or NaN. */
   points: number;
   targetScore: number;
-  /** Null while the two scores are not a valid result. */
-  outcome: "won" | "lost" | null;
+  isWinner: boolean;
+  /** Highlights the chip that equals `points`. */
+  hasSelectedChip: boolean;
   onTextChange: (text: string) => void;
   onChipPress: (side: TeamSide, points: number) => void;
 }
@@ -59,13 +60,13 @@ export function TeamScoreInput({
   text,
   points,
   targetScore,
-  outcome,
+  isWinner,
+  hasSelectedChip,
   onTextChange,
   onChipPress,
 }: TeamScoreInputProps) {
   const { colors, tones } = useTheme();
   const teamName = formatTeamName(names, playerIds);
-  const isWinner = outcome === "won";
   const teamColors = isWinner
     ? { backgroundColor: tones.green.fill, borderColor: tones.green.accent }
     : { backgroundColor: colors.inset, borderColor: colors.inset };
@@ -108,7 +109,7 @@ export function TeamScoreInput({
             key={chipPoints}
             side={side}
             points={chipPoints}
-            isSelected={chipPoints === points && (points > 0 || outcome !== null)}
+            isSelected={hasSelectedChip && chipPoints === points}
             onChipPress={onChipPress}
           />
         ))}

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import type { PlayerListProps } from "@/components/match/players.types";
 import { PlayerSeat } from "@/components/match/PlayerSeat";
 import { Text } from "@/components/ui/Text";
-import { SPACING } from "@/constants/layout";
+import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { formatWait } from "@/engine/rotation/waitEstimates";
 import type { PlayerId } from "@/types/records";
@@ -28,7 +28,12 @@ export function WaitingRow({ position, waitMs, ...seatProps }: WaitingRowProps) 
         </Text>
       }
       trailing={
-        <Text variant="detail" isMuted style={styles.wait}>
+        <Text
+          variant="detail"
+          isMuted
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.wait}
+        >
           {waitText}
         </Text>
       }

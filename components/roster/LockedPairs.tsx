@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.control,
   },
-  pairName: { flex: 1, paddingVertical: SPACING.sm },
+  pairName: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
 });

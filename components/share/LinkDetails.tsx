@@ -49,7 +49,7 @@ export function LinkDetails({ link }: { link: LiveLink }) {
             : "Players with the Fairfour app scan this, or type the code on its Home screen."}
         </Text>
         <LinkQrCode url={link.url} size={QR_CODE_SIZE} />
-        <View>
+        <View style={styles.fullWidth}>
           <Text
             testID="share-code"
             variant="pageTitle"

@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { PlayerName } from "@/components/match/PlayerName";
 import { Button } from "@/components/ui/Button";
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Text } from "@/components/ui/Text";
-import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
 import { useTheme } from "@/context/ThemeContext";
 import { getPlayerStatus } from "@/engine/link/playerStatus";
@@ -15,9 +16,6 @@ import type { PlayerId } from "@/types/records";
 import { getPlayerName } from "@/utils/playerNames";
 
 import { describePlayerStatus } from "./playerStatusText";
-
-// The bar does not scroll, so large system text must leave room for the board.
-const SCALE_LIMIT = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
 interface WatchBarProps {
   board: LiveBoard;
@@ -38,14 +36,16 @@ function BarFrame({
   const { fill, accent } = useTheme().tones[tone];
 
   return (
-    <View
-      role="region"
-      aria-label="That's me"
-      style={[styles.bar, { backgroundColor: fill, borderColor: accent }]}
-    >
-      <View style={styles.text}>{children}</View>
-      {action}
-    </View>
+    <FontScaleLimit>
+      <View
+        role="region"
+        aria-label="That's me"
+        style={[styles.bar, { backgroundColor: fill, borderColor: accent }]}
+      >
+        <View style={styles.text}>{children}</View>
+        {action}
+      </View>
+    </FontScaleLimit>
   );
 }
 
@@ -56,10 +56,8 @@ export function WatchBar({ board, playerId, estimate, onChoosePress }: WatchBarP
   if (playerId === null) {
     return (
       <BarFrame tone="blue" action={<Button label="Find me" icon="search" {...buttonProps} />}>
-        <Text variant="section" {...SCALE_LIMIT}>
-          Tap your name
-        </Text>
-        <Text variant="detail" tone="blue" {...SCALE_LIMIT}>
+        <Text variant="section">Tap your name</Text>
+        <Text variant="detail" tone="blue">
           Get an alert when you&apos;re up first
         </Text>
       </BarFrame>
@@ -75,21 +73,16 @@ export function WatchBar({ board, playerId, estimate, onChoosePress }: WatchBarP
       action={<Button label="Change" variant="text" tone={tone} {...buttonProps} />}
     >
       <View style={styles.identity}>
-        <Text variant="caption" tone={tone} {...SCALE_LIMIT}>
+        <Text variant="caption" tone={tone}>
           That&apos;s me:
         </Text>
-        <PlayerName
-          name={getPlayerName(names, playerId)}
-          variant="caption"
-          tone={tone}
-          {...SCALE_LIMIT}
-        />
+        <PlayerName name={getPlayerName(names, playerId)} variant="caption" tone={tone} />
       </View>
-      <Text variant="title" aria-live="polite" {...SCALE_LIMIT}>
+      <Text variant="title" aria-live="polite">
         {headline}
       </Text>
       {detail ? (
-        <Text variant="label" tone={tone} numberOfLines={2} {...SCALE_LIMIT}>
+        <Text variant="label" tone={tone} numberOfLines={2}>
           {detail}
         </Text>
       ) : null}

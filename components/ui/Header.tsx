@@ -2,10 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { useGoBack } from "@/hooks/useGoBack";
 
+import { FontScaleLimit } from "./FontScaleLimit";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -25,44 +26,45 @@ export function Header({ title, subtitle, hasBackButton = true, onBack, actions 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
   return (
-    <View
-      style={[
-        styles.bar,
-        {
-          paddingTop: insets.top,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-          backgroundColor: colors.bar,
-          borderColor: colors.border,
-        },
-      ]}
-    >
-      <View style={styles.row}>
-        {hasBackButton && (
-          <IconButton icon="chevron-back" label="Back" onPress={onBack ?? goBack} />
-        )}
-        <View style={[styles.titles, !hasBackButton && styles.leadingTitles]}>
-          {typeof title === "string" ? (
-            <Text role="heading" variant="section" {...lineProps} style={styles.line}>
-              {title}
-            </Text>
-          ) : (
-            title
+    <FontScaleLimit>
+      <View
+        style={[
+          styles.bar,
+          {
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+            backgroundColor: colors.bar,
+            borderColor: colors.border,
+          },
+        ]}
+      >
+        <View style={styles.row}>
+          {hasBackButton && (
+            <IconButton icon="chevron-back" label="Back" onPress={onBack ?? goBack} />
           )}
-          {typeof subtitle === "string" ? (
-            <Text variant="caption" isMuted {...lineProps} style={styles.line}>
-              {subtitle}
-            </Text>
-          ) : (
-            subtitle
-          )}
+          <View style={[styles.titles, !hasBackButton && styles.leadingTitles]}>
+            {typeof title === "string" ? (
+              <Text role="heading" variant="section" numberOfLines={1} style={styles.line}>
+                {title}
+              </Text>
+            ) : (
+              title
+            )}
+            {typeof subtitle === "string" ? (
+              <Text variant="caption" isMuted numberOfLines={1} style={styles.line}>
+                {subtitle}
+              </Text>
+            ) : (
+              subtitle
+            )}
+          </View>
+          {actions}
         </View>
-        {actions}
       </View>
-    </View>
+    </FontScaleLimit>
   );
 }
 

@@ -2,11 +2,16 @@ import { StyleSheet } from "react-native";
 
 import { SPACING } from "@/constants/layout";
 
+import { FontScaleLimit } from "./FontScaleLimit";
 import { StatusPill } from "./StatusPill";
 
 /** Marks a control that opens Upgrade on the free plan. */
 export function PaidMark() {
-  return <StatusPill label="Pro" tone="violet" style={styles.mark} />;
+  return (
+    <FontScaleLimit>
+      <StatusPill label="Pro" tone="violet" style={styles.mark} />
+    </FontScaleLimit>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 
+import { FontScaleLimit } from "./FontScaleLimit";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -58,22 +59,24 @@ export function SheetHeader() {
   const { title, subtitle, onClose } = useContext(SheetChromeContext);
 
   return (
-    <View>
-      <View style={[styles.grabber, { backgroundColor: colors.skeleton }]} />
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="detail" isMuted>
-              {subtitle}
+    <FontScaleLimit>
+      <View>
+        <View style={[styles.grabber, { backgroundColor: colors.skeleton }]} />
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="detail" isMuted>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
-        <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-    </View>
+    </FontScaleLimit>
   );
 }
 

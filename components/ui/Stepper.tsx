@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from "@/constants/layout";
+import { MAX_COMPACT_FONT_SCALE, RADIUS } from "@/constants/layout";
 import { playHaptic } from "@/lib/haptics";
 
 import { IconButton } from "./IconButton";
@@ -60,7 +60,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, children }
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  stepper: { flexDirection: "row", alignItems: "center", gap: 2 },
   button: { borderRadius: RADIUS.control },
   value: { minWidth: 40 },
 });

@@ -1,8 +1,11 @@
+import { useContext } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 
 import type { Tone } from "@/constants/palette";
 import { TYPOGRAPHY, type TextVariant } from "@/constants/typography";
 import { useTheme } from "@/context/ThemeContext";
+
+import { MaxFontScaleContext } from "./FontScaleLimit";
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,10 +29,14 @@ export function Text({
   ...textProps
 }: TextProps) {
   const { colors, tones } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const plainColor = isMuted ? colors.muted : colors.text;
 
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
+      // Unlike View, Text does not map `aria-live` on Android.
+      accessibilityLiveRegion={textProps["aria-live"] && "polite"}
       {...textProps}
       style={[
         variantStyles[variant],
