@@ -115,7 +115,7 @@ export function BracketSetup() {
           />
         )}
         {preview && getMatchesOnCourt(state).length > 0 && (
-          <Note message="Games under way finish first. Games only just called give way to the bracket." />
+          <Note message="Games in play finish first. A game that has only just been called is replaced by a bracket match." />
         )}
         {preview && (
           <Text role="heading" aria-level={2} variant="section">

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Note } from "@/components/ui/Note";
 import {
   getBracketProgress,
@@ -13,7 +14,8 @@ import { formatTeamName, type PlayerNames } from "@/utils/playerNames";
 
 function describeProgress(progress: BracketProgress, names: PlayerNames): string {
   const remainingCount = progress.openFixtures.length;
-  if (remainingCount > 0) return `${formatCount(remainingCount, "match", "matches")} to go`;
+  if (remainingCount > 0)
+    return `${formatCount(remainingCount, "bracket match", "bracket matches")} to go`;
   const championIndex = getChampionIndex(progress);
   const champion = championIndex === null ? undefined : progress.bracket.teams[championIndex];
   return champion
@@ -29,11 +31,13 @@ export function BracketNote({ state }: { state: SessionState }) {
 
   const openBracket = () => navigation.navigate("Bracket", { sessionId: state.session.id });
   return (
-    <Note
-      tone="violet"
-      icon="trophy"
-      message={describeProgress(progress, names)}
-      action={{ label: "View bracket", onPress: openBracket }}
-    />
+    <FontScaleLimit>
+      <Note
+        tone="violet"
+        icon="trophy"
+        message={describeProgress(progress, names)}
+        action={{ label: "View bracket", onPress: openBracket }}
+      />
+    </FontScaleLimit>
   );
 }

@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet } from "react-native";
 
+import type { QueueEntry } from "@/components/queue/queueEntries";
 import { QueueStrip } from "@/components/queue/QueueStrip";
 import { SHADOWS } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import type { PlayerNames } from "@/utils/playerNames";
 
-import type { QueueEntry } from "./boardItems";
 import type { OpenSheet } from "./live.types";
 
 interface QueueDockProps {
@@ -26,9 +26,9 @@ export function QueueDock({ entries, isWide, names, onOpenSheet }: QueueDockProp
       style={[styles.dock, { backgroundColor: colors.border }]}
       contentContainerStyle={[styles.strips, isWide && styles.row]}
     >
-      {entries.map((entry) => (
+      {entries.map((entry, index) => (
         <QueueStrip
-          key={entry.slot}
+          key={index}
           {...entry}
           style={isWide && styles.cell}
           names={names}

@@ -1,16 +1,18 @@
 import chunk from "lodash/chunk";
-import compact from "lodash/compact";
-import difference from "lodash/difference";
 import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
+import {
+  getFrontEntries,
+  getRemainingEntries,
+  type QueueEntry,
+} from "@/components/queue/queueEntries";
 import { getPlayerIds, PLAYERS_PER_MATCH } from "@/engine/records/match";
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
 import { estimateWaits, type WaitEstimate } from "@/engine/rotation/waitEstimates";
 import { isHoldWaiting } from "@/engine/session/courtHolds";
 import { getUsableCourts, getVisibleCourts } from "@/engine/session/courts";
 import { getAvailableIds, getMatchesOnCourt, getQueueCards } from "@/engine/session/queue";
-import type { QueueCard, QueueSlot } from "@/types/board";
 import type { Court, Match, MatchId, PlayerId, Timestamp } from "@/types/records";
 import type { Plan, SessionState } from "@/types/session";
 import { formatCount } from "@/utils/formatCount";
@@ -21,12 +23,6 @@ export interface CourtEntry {
   isOverPlanLimit: boolean;
   /** Who leaves after this game, or why an open court is empty. */
   note: string | undefined;
-}
-
-/** A slot in the queue. "Up first" and "Up next" are listed even while they have no card. */
-export interface QueueEntry {
-  slot: QueueSlot;
-  card: QueueCard | undefined;
 }
 
 export type BoardItem = { key: string } & (
@@ -82,17 +78,16 @@ export function getCourtItems(state: SessionState, plan: Plan, columnCount: numb
 
 /** Splits the queue into the entries that stay in view and the rest. */
 export function getQueueEntries(state: SessionState): Record<"pinned" | "others", QueueEntry[]> {
-  const entries = getQueueCards(state).map((card): QueueEntry => ({ slot: card.slot, card }));
-  const findSlotEntry = (slot: QueueSlot) =>
-    entries.find((entry) => entry.slot === slot) ??
-    // During last games the queue is empty even though people are waiting.
-    (state.session.isLastGames ? undefined : { slot, card: undefined });
-  const pinned = compact([
-    entries.find(({ slot, card }) => slot === "blocked" && card?.match.placement.isReturned),
-    findSlotEntry("upFirst"),
-    findSlotEntry("upNext"),
-  ]);
-  return { pinned, others: difference(entries, pinned) };
+  const cards = getQueueCards(state);
+  // During last games no card will fill an empty slot.
+  const frontEntries = getFrontEntries(cards).filter(
+    ({ card }) => card || !state.session.isLastGames,
+  );
+  const returnedEntry = getRemainingEntries(cards, frontEntries).find(
+    ({ slot, card }) => slot === "blocked" && card?.match.placement.isReturned,
+  );
+  const pinned = returnedEntry ? [returnedEntry, ...frontEntries] : frontEntries;
+  return { pinned, others: getRemainingEntries(cards, pinned) };
 }
 
 export function getCardItems(entries: QueueEntry[]): BoardItem[] {

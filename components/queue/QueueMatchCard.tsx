@@ -7,7 +7,7 @@ import type { PlayerListProps } from "@/components/match/players.types";
 import { Text } from "@/components/ui/Text";
 import type { QueueCard, QueueSlot } from "@/types/board";
 
-import { getCardNote, getCardSubtitle, getEmptyCardMessage, QUEUE_SLOTS } from "./cardText";
+import { getCardNote, getCardSubtitle, EMPTY_CARD_MESSAGE, QUEUE_SLOTS } from "./cardText";
 import { QueueLineup } from "./QueueLineup";
 
 interface QueueMatchCardProps extends PlayerListProps {
@@ -30,7 +30,7 @@ export function QueueMatchCard({
   if (!card) {
     return (
       <MatchCard title={title} tone={tone} style={style}>
-        <CardPlaceholder message={getEmptyCardMessage(slot)} />
+        <CardPlaceholder message={EMPTY_CARD_MESSAGE} />
       </MatchCard>
     );
   }

@@ -3,9 +3,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { CardNote } from "@/components/match/CardNote";
 import { PlayerName } from "@/components/match/PlayerName";
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from "@/constants/layout";
+import { MIN_TARGET_SIZE, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { hasOpenSeats } from "@/engine/records/match";
 import type { QueueCard, QueueSlot } from "@/types/board";
@@ -17,7 +18,7 @@ import {
   formatOpenSeats,
   getCardNote,
   getCardSubtitle,
-  getEmptyCardMessage,
+  EMPTY_CARD_MESSAGE,
   QUEUE_SLOTS,
 } from "./cardText";
 
@@ -29,17 +30,10 @@ interface QueueStripProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const TEXT_PROPS = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
-
 function CompactLineup({ teams, names }: { teams: Teams; names: PlayerNames }) {
   const renderNames = (playerIds: PlayerId[]) =>
     playerIds.map((playerId, index) => (
-      <PlayerName
-        key={index}
-        name={getPlayerName(names, playerId)}
-        variant="label"
-        {...TEXT_PROPS}
-      />
+      <PlayerName key={index} name={getPlayerName(names, playerId)} variant="label" />
     ));
 
   if (hasOpenSeats(teams)) {
@@ -49,7 +43,7 @@ function CompactLineup({ teams, names }: { teams: Teams; names: PlayerNames }) {
           {renderNames(teams.teamA).map((name, index) => (
             <Fragment key={index}>
               {index > 0 && (
-                <Text variant="label" isMuted {...TEXT_PROPS}>
+                <Text variant="label" isMuted>
                   ·
                 </Text>
               )}
@@ -57,7 +51,7 @@ function CompactLineup({ teams, names }: { teams: Teams; names: PlayerNames }) {
             </Fragment>
           ))}
         </View>
-        <Text variant="caption" isMuted {...TEXT_PROPS}>
+        <Text variant="caption" isMuted>
           {formatOpenSeats(teams)}
         </Text>
       </View>
@@ -66,7 +60,7 @@ function CompactLineup({ teams, names }: { teams: Teams; names: PlayerNames }) {
   return (
     <View style={[styles.fill, styles.row]}>
       <View style={styles.fill}>{renderNames(teams.teamA)}</View>
-      <Text variant="caption" isMuted {...TEXT_PROPS}>
+      <Text variant="caption" isMuted>
         VS
       </Text>
       <View style={[styles.fill, styles.trailingTeam]}>{renderNames(teams.teamB)}</View>
@@ -80,11 +74,11 @@ export function QueueStrip({ slot, card, names, onCardPress, style }: QueueStrip
   const { accent, fill } = useTheme().tones[tone];
   const heading = (
     <View style={styles.heading}>
-      <Text variant="bodyStrong" tone={tone} {...TEXT_PROPS} style={styles.title}>
+      <Text variant="bodyStrong" tone={tone} style={styles.title}>
         {title}
       </Text>
       {card && (
-        <Text variant="caption" tone={tone} {...TEXT_PROPS}>
+        <Text variant="caption" tone={tone}>
           {getCardSubtitle(card)}
         </Text>
       )}
@@ -92,31 +86,33 @@ export function QueueStrip({ slot, card, names, onCardPress, style }: QueueStrip
   );
 
   return (
-    <View
-      role="group"
-      aria-label={title}
-      style={[styles.strip, { backgroundColor: fill, borderLeftColor: accent }, style]}
-    >
-      {card ? (
-        <Touchable
-          aria-label={`${title} details: ${describeLineup(card.match, names)}`}
-          onPress={() => onCardPress(card)}
-        >
-          <View style={[styles.row, styles.content, styles.target]}>
+    <FontScaleLimit>
+      <View
+        role="group"
+        aria-label={title}
+        style={[styles.strip, { backgroundColor: fill, borderLeftColor: accent }, style]}
+      >
+        {card ? (
+          <Touchable
+            aria-label={`${title} details: ${describeLineup(card.match, names)}`}
+            onPress={() => onCardPress(card)}
+          >
+            <View style={[styles.row, styles.content, styles.target]}>
+              {heading}
+              <CompactLineup teams={card.match} names={names} />
+            </View>
+            <CardNote message={getCardNote(card, names)} />
+          </Touchable>
+        ) : (
+          <View style={[styles.row, styles.content]}>
             {heading}
-            <CompactLineup teams={card.match} names={names} />
+            <Text variant="detail" isMuted style={styles.fill}>
+              {EMPTY_CARD_MESSAGE}
+            </Text>
           </View>
-          <CardNote message={getCardNote(card, names)} />
-        </Touchable>
-      ) : (
-        <View style={[styles.row, styles.content]}>
-          {heading}
-          <Text variant="detail" isMuted {...TEXT_PROPS} style={styles.fill}>
-            {getEmptyCardMessage(slot)}
-          </Text>
-        </View>
-      )}
-    </View>
+        )}
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -12,6 +12,8 @@ export const QUEUE_SLOTS: Record<QueueSlot, { title: string; tone: Tone }> = {
   later: { title: "Later", tone: "neutral" },
 };
 
+export const EMPTY_CARD_MESSAGE = "No match lined up";
+
 /** Says where a card came from, or how certain it is. */
 export function getCardSubtitle({ match, slot }: QueueCard): string {
   if (match.placement.isReturned) {
@@ -19,10 +21,6 @@ export function getCardSubtitle({ match, slot }: QueueCard): string {
   }
   if (match.fixture) return `Bracket round ${match.fixture.round}`;
   return slot === "upFirst" ? "Next free court" : "May change";
-}
-
-export function getEmptyCardMessage(slot: QueueSlot): string {
-  return slot === "upFirst" ? "Nobody is waiting" : "No match lined up yet";
 }
 
 export function formatOpenSeats({ teamA }: Teams): string {

@@ -4,6 +4,11 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { CourtCard } from "@/components/court/CourtCard";
 import type { PlayerListProps } from "@/components/match/players.types";
+import {
+  getFrontEntries,
+  getRemainingEntries,
+  type QueueEntry,
+} from "@/components/queue/queueEntries";
 import { QueueMatchCard } from "@/components/queue/QueueMatchCard";
 import { WaitingRow } from "@/components/queue/WaitingRow";
 import { SPACING } from "@/constants/layout";
@@ -15,8 +20,6 @@ import type { BoardCourt } from "@/types/board";
 import type { LiveBoard } from "@/types/liveLink";
 
 import { CardGrid } from "./CardGrid";
-
-const FRONT_SLOTS = ["upFirst", "upNext"] as const;
 
 // Every score tap delivers a new board, in which only one match has changed.
 const MemoizedCourtCard = memo(CourtCard);
@@ -39,23 +42,16 @@ export function SpectatorBoard({
 }: SpectatorBoardProps) {
   const playerProps = { ...otherProps, names: getDisplayNames(board.sessionPlayers) };
   const cards = getQueueCards(board);
-  const laterCards = cards.filter(({ slot }) => slot === "blocked" || slot === "later");
+  const frontEntries = getFrontEntries(cards);
   const matchesByCourtId = keyBy(getMatchesOnCourt(board), "placement.courtId");
+  const renderEntry = (entry: QueueEntry, index: number) => (
+    <QueueMatchCard key={index} {...entry} style={styles.card} {...playerProps} />
+  );
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {children}
-      <CardGrid>
-        {FRONT_SLOTS.map((slot) => (
-          <QueueMatchCard
-            key={slot}
-            slot={slot}
-            card={cards.find((card) => card.slot === slot)}
-            style={styles.card}
-            {...playerProps}
-          />
-        ))}
-      </CardGrid>
+      <CardGrid>{frontEntries.map(renderEntry)}</CardGrid>
       <CardGrid title="Courts">
         {getVisibleCourts(board.courts).map((court) => (
           <MemoizedCourtCard
@@ -69,15 +65,7 @@ export function SpectatorBoard({
         ))}
       </CardGrid>
       <CardGrid title="Also in the queue">
-        {laterCards.map((card) => (
-          <QueueMatchCard
-            key={card.match.id}
-            slot={card.slot}
-            card={card}
-            style={styles.card}
-            {...playerProps}
-          />
-        ))}
+        {getRemainingEntries(cards, frontEntries).map(renderEntry)}
       </CardGrid>
       <CardGrid title="Waiting list">
         {estimates.map((estimate) => (

@@ -4,6 +4,7 @@ import difference from "lodash/difference";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { getFrontEntries } from "@/components/queue/queueEntries";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TARGET_SIZE, RADIUS } from "@/constants/layout";
@@ -26,8 +27,6 @@ import { getQueueWidth, getTvScale } from "./tvLayout";
 import { TvQueueCard } from "./TvQueueCard";
 import { TvText } from "./TvText";
 import { TvWaitingStrip } from "./TvWaitingStrip";
-
-const SLOTS = ["upFirst", "upNext"] as const;
 
 // In reference pixels, as is every number that is multiplied by `scale`.
 const PAGE_PADDING = 20;
@@ -68,12 +67,8 @@ export function TvBoard({ board, waitingIds, link, connection, onSharePress }: T
   const gap = GAP * scale;
   const queueWidth = getQueueWidth(getVisibleCourts(board.courts).length) * scale;
   const names = getDisplayNames(board.sessionPlayers);
-  const queueCards = getQueueCards(board);
-  const slots = SLOTS.map((slot) => ({
-    slot,
-    card: queueCards.find((card) => card.slot === slot),
-  }));
-  const namedIds = slots.flatMap(({ card }) => (card ? getPlayerIds(card.match) : []));
+  const frontEntries = getFrontEntries(getQueueCards(board));
+  const namedIds = frontEntries.flatMap(({ card }) => (card ? getPlayerIds(card.match) : []));
   useLandscapeLock();
   useKeepAwakeWhileFocused();
 
@@ -105,11 +100,10 @@ export function TvBoard({ board, waitingIds, link, connection, onSharePress }: T
           <View style={[styles.body, { gap: 1.5 * gap }]}>
             <TvCourtGrid board={board} names={names} scale={scale} gap={gap} />
             <View style={{ width: queueWidth, gap }}>
-              {slots.map(({ slot, card }) => (
+              {frontEntries.map((entry, index) => (
                 <TvQueueCard
-                  key={slot}
-                  slot={slot}
-                  card={card}
+                  key={index}
+                  {...entry}
                   names={names}
                   width={queueWidth}
                   scale={scale}

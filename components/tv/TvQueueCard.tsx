@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 import {
   formatOpenSeats,
   getCardSubtitle,
-  getEmptyCardMessage,
+  EMPTY_CARD_MESSAGE,
   QUEUE_SLOTS,
 } from "@/components/queue/cardText";
+import type { QueueEntry } from "@/components/queue/queueEntries";
 import { DARK_PALETTE, FIXED_COLORS, TV_COLORS } from "@/constants/palette";
 import { hasOpenSeats } from "@/engine/records/match";
-import type { QueueCard } from "@/types/board";
 import type { PlayerNames } from "@/utils/playerNames";
 
 import { TvNames, TvText } from "./TvText";
@@ -17,12 +17,10 @@ const { colors, tones } = DARK_PALETTE;
 
 const SLOT_STYLES = {
   upFirst: { nameSize: 58, header: colors.primary, title: FIXED_COLORS.ink, body: tones.blue.fill },
-  upNext: { nameSize: 42, header: colors.inset, title: TV_COLORS.text, body: TV_COLORS.card },
+  other: { nameSize: 42, header: colors.inset, title: TV_COLORS.text, body: TV_COLORS.card },
 };
 
-interface TvQueueCardProps {
-  slot: keyof typeof SLOT_STYLES;
-  card: QueueCard | undefined;
+interface TvQueueCardProps extends QueueEntry {
   names: PlayerNames;
   width: number;
   scale: number;
@@ -30,7 +28,7 @@ interface TvQueueCardProps {
 
 export function TvQueueCard({ slot, card, names, width, scale }: TvQueueCardProps) {
   const { title } = QUEUE_SLOTS[slot];
-  const slotStyle = SLOT_STYLES[slot];
+  const slotStyle = slot === "upFirst" ? SLOT_STYLES.upFirst : SLOT_STYLES.other;
   const fontSize = slotStyle.nameSize * scale;
   const paddingHorizontal = 20 * scale;
   const namesProps = { names, fontSize, width: width - 2 * paddingHorizontal };
@@ -71,7 +69,7 @@ export function TvQueueCard({ slot, card, names, width, scale }: TvQueueCardProp
       <View style={[styles.body, { paddingHorizontal }]}>
         {!card && (
           <TvText {...remarkProps} isCentered>
-            {getEmptyCardMessage(slot)}
+            {EMPTY_CARD_MESSAGE}
           </TvText>
         )}
         {card && <TvNames playerIds={card.match.teamA} {...namesProps} />}

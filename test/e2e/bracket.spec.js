@@ -1,4 +1,4 @@
-import { confirmDialog, finishMatch, getButton, getCard } from "./support/courts";
+import { addPoint, confirmDialog, finishMatch, getButton, getCard } from "./support/courts";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { startOnPaidPlan } from "./support/plan";
 import { startSession } from "./support/roster";
@@ -45,6 +45,17 @@ test("a round robin fills its table as matches finish", async ({ page }) => {
 test("the odd player is named in the preview", async ({ page }) => {
   await openBracketSetup(page, 5);
   await expect(page.getByText(/^Eli checked in last and has no partner/)).toBeVisible();
+});
+
+test("bracket matches that wait for a game in play lead the queue", async ({ page }) => {
+  await startOnPaidPlan(page);
+  await startSession(page, { players: 8, courtCount: 1 });
+  await addPoint(page);
+  await openBracketTools(page);
+  await getButton(page, "Start bracket").click();
+  await getButton(page, "Go to courts").click();
+  await expect(getCard(page, "Delayed")).toHaveCount(2);
+  await expect(getCard(page, "Up first")).toBeHidden();
 });
 
 test("a withdrawal is a walkover", async ({ page }) => {

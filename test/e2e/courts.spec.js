@@ -24,7 +24,7 @@ test("check 1: 4 players on 2 courts give one match and an empty Up first", asyn
 
   expect((await getCourtPlayers(page, 1)).sort()).toEqual(createPlayerNames(4));
   await expect(getCard(page, "Court 2")).toContainText("Needs 4 more players");
-  await expect(getCard(page, "Up first")).toContainText("Nobody is waiting");
+  await expect(getCard(page, "Up first")).toContainText("No match lined up");
 });
 
 test("check 6: smart mode pairs skills 5 and 2 against 4 and 3", async ({ page }) => {
