@@ -30,6 +30,8 @@ export function useModalFocus(isTopmost: boolean): RefObject<HTMLElement | null>
 
   useEffect(
     () => () => {
+      // The sheet that replaces this one may already have focused its field.
+      if (document.activeElement !== document.body) return;
       if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
     },
     [opener],

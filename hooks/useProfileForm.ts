@@ -1,3 +1,4 @@
+import isMatch from "lodash/isMatch";
 import { useState } from "react";
 import * as v from "valibot";
 
@@ -31,14 +32,14 @@ export function useProfileForm(getInitialProfile: (typedName: string) => Initial
   const [changes, setChanges] = useState<Partial<ProfileDraft>>({});
   const { errors, validateFields, setFieldError } = useFieldErrors<keyof ProfileDraft>();
   const initialProfile = getInitialProfile(changes.name ?? "");
-  const draft: ProfileDraft = {
+  const initialDraft: ProfileDraft = {
     name: initialProfile.name ?? "",
     skill: initialProfile.skill,
     gender: initialProfile.gender,
     externalRating: initialProfile.externalRating?.toString() ?? "",
     externalId: initialProfile.externalId ?? "",
-    ...changes,
   };
+  const draft = { ...initialDraft, ...changes };
 
   function setField<Name extends keyof ProfileDraft>(name: Name, value: ProfileDraft[Name]) {
     setChanges((current) => ({ ...current, [name]: value }));
@@ -47,6 +48,7 @@ export function useProfileForm(getInitialProfile: (typedName: string) => Initial
 
   return {
     draft,
+    hasChanges: !isMatch(initialDraft, changes),
     errors,
     setField,
     showNameError: (message: string) => setFieldError("name", message),

@@ -1,3 +1,4 @@
+import isMatch from "lodash/isMatch";
 import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 
@@ -13,6 +14,7 @@ export function useSessionForm(initialSettings: SessionSettings) {
   const { errors, validateFields, setFieldError } = useFieldErrors<keyof SessionSettings>();
   const nameFieldRef = useRef<TextInput>(null);
   const settings = { ...initialSettings, ...changes };
+  const hasChanges = !isMatch(initialSettings, changes);
 
   function setField<Name extends keyof SessionSettings>(name: Name, value: SessionSettings[Name]) {
     setChanges((current) => ({ ...current, [name]: value }));
@@ -26,5 +28,5 @@ export function useSessionForm(initialSettings: SessionSettings) {
     return validSettings;
   }
 
-  return { settings, changes, errors, nameFieldRef, setField, validateSettings };
+  return { settings, changes, hasChanges, errors, nameFieldRef, setField, validateSettings };
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { AddPlayerForm } from "@/components/roster/AddPlayerForm";
+import { AddPlayerForm, type AddPlayerFormHandle } from "@/components/roster/AddPlayerForm";
 import { EditPlayerSheet } from "@/components/roster/EditPlayerSheet";
 import { PartnerLocksSheet } from "@/components/roster/PartnerLocksSheet";
 import { RosterCounter } from "@/components/roster/RosterCounter";
@@ -36,12 +36,15 @@ export function RosterScreen() {
   const lockFeature = usePaidAction("partnerLocks");
   const players = useAppSelector(selectPlayers);
   const sessionName = useSessionSelector((state) => state.session.name);
+  const hasPlayStarted = useSessionSelector((state) => state.session.playStartedAt !== null);
   const sessionPlayers = useSessionSelector((state) => state.sessionPlayers);
   const partnerLocks = useSessionSelector((state) => state.partnerLocks);
   const rows = useMemo(
     () => getRosterRows({ sessionPlayers, partnerLocks }, players),
     [sessionPlayers, partnerLocks, players],
   );
+  const isLongRoster = rows.length >= MIN_SEARCHABLE_COUNT;
+  const formRef = useRef<AddPlayerFormHandle>(null);
   const [query, setQuery] = useState("");
   const [openSheet, setOpenSheet] = useState<"savedPlayers" | "partnerLocks" | null>(null);
   const [editedPlayer, setEditedPlayer] = useState<Player | null>(null);
@@ -54,6 +57,7 @@ export function RosterScreen() {
   }
 
   function startPlay() {
+    if (formRef.current?.submitPendingName() === false) return;
     Keyboard.dismiss();
     if (runCommand({ type: "startPlay" })) {
       navigation.navigate("Session", { sessionId, screen: "Courts" });
@@ -62,7 +66,7 @@ export function RosterScreen() {
 
   const listHeader = (
     <View style={styles.listHeader}>
-      <AddPlayerForm />
+      <AddPlayerForm ref={formRef} isCollapsible={hasPlayStarted || isLongRoster} />
       <ShortcutRow
         shortcuts={[
           {
@@ -87,7 +91,7 @@ export function RosterScreen() {
         ]}
       />
       {rows.length > 0 && <RosterToolbar rows={rows} />}
-      {(rows.length >= MIN_SEARCHABLE_COUNT || query !== "") && (
+      {(isLongRoster || query !== "") && (
         <SearchField label="Search the roster" value={query} onChangeText={setQuery} />
       )}
     </View>
@@ -99,12 +103,19 @@ export function RosterScreen() {
         : "Nobody on the roster has that name."}
     </Text>
   );
+  // Once play has started the list is the main job, so Done gives up the footer.
+  const headerActions = (
+    <>
+      <RosterCounter />
+      {hasPlayStarted && <Button label="Done" variant="text" isCompact onPress={startPlay} />}
+    </>
+  );
 
   return (
     <Screen
       isScrollable={false}
-      header={<Header title="Roster" subtitle={sessionName} actions={<RosterCounter />} />}
-      footer={<Button label="Done" onPress={startPlay} />}
+      header={<Header title="Roster" subtitle={sessionName} actions={headerActions} />}
+      footer={!hasPlayStarted && <Button label="Done" onPress={startPlay} />}
     >
       <CardList
         data={searchPlayers(rows, query)}

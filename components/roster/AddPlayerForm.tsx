@@ -1,15 +1,18 @@
-import { useRef, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { type Ref, useCallback, useImperativeHandle, useRef, useState } from "react";
 import { ScrollView, StyleSheet, type TextInput, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Text } from "@/components/ui/Text";
+import { useUnsavedChanges } from "@/components/ui/useUnsavedChanges";
 import { SPACING } from "@/constants/layout";
 import { useSessionId } from "@/context/SessionContext";
 import { findNamesake, searchPlayers } from "@/engine/roster/playerSearch";
 import { DEFAULT_PROFILE } from "@/engine/roster/profile";
 import { isPresent } from "@/engine/roster/rosterRows";
 import { useGuardedDispatch } from "@/hooks/useCommand";
+import { useCooldown } from "@/hooks/useCooldown";
 import { useKnownPlayers } from "@/hooks/useKnownPlayers";
 import { useProfileForm } from "@/hooks/useProfileForm";
 import { playHaptic } from "@/lib/haptics";
@@ -20,21 +23,40 @@ import { DetailFields, NameField } from "./ProfileFields";
 
 const MAX_SUGGESTION_COUNT = 8;
 
+export interface AddPlayerFormHandle {
+  /** Adds a name that was typed but never submitted. Returns false if it is refused. */
+  submitPendingName: () => boolean;
+}
+
 interface AddPlayerFormProps {
+  ref?: Ref<AddPlayerFormHandle>;
+  /** Shows only the name field until it is focused. */
+  isCollapsible?: boolean;
   /** Focuses the name, and suggests the roster's absent players before anything is typed. */
   isForLatecomer?: boolean;
   onAdded?: (name: string) => void;
 }
 
-export function AddPlayerForm({ isForLatecomer = false, onAdded }: AddPlayerFormProps) {
+export function AddPlayerForm({
+  ref,
+  isCollapsible = false,
+  isForLatecomer = false,
+  onAdded,
+}: AddPlayerFormProps) {
   const sessionId = useSessionId();
   const dispatchGuarded = useGuardedDispatch();
+  const { isCoolingDown, runWithCooldown } = useCooldown();
   const known = useKnownPlayers();
   const form = useProfileForm((typedName) => findNamesake(typedName, known) ?? DEFAULT_PROFILE);
   const nameFieldRef = useRef<TextInput>(null);
   const [lastAddedName, setLastAddedName] = useState<string | null>(null);
+  const [submittedName, setSubmittedName] = useState("");
+  const [isExpanded, setIsExpanded] = useState(false);
+  // Collapsing on the field's blur would move the list under the tap that caused the blur.
+  useFocusEffect(useCallback(() => () => setIsExpanded(false), []));
 
   const query = form.draft.name.trim();
+  const hasPendingName = query !== "" && query !== submittedName;
   const namesake = findNamesake(query, known);
   const isSavedPlayer = namesake !== undefined && !isPresent(known.sessionPlayers, namesake.id);
   const candidates = query
@@ -44,19 +66,31 @@ export function AddPlayerForm({ isForLatecomer = false, onAdded }: AddPlayerForm
     .filter(({ id }) => !isPresent(known.sessionPlayers, id))
     .slice(0, MAX_SUGGESTION_COUNT);
 
-  function addPlayer(name: string, thunk: AppThunk<void>) {
-    if (!dispatchGuarded(thunk, form.showNameError)) return;
+  function addPlayer(name: string, thunk: AppThunk<void>): boolean {
+    if (!dispatchGuarded(thunk, form.showNameError)) return false;
     playHaptic("light");
     form.resetDraft();
     if (!isForLatecomer) nameFieldRef.current?.focus();
     setLastAddedName(name);
     onAdded?.(name);
+    return true;
   }
 
-  function submitDraft() {
+  function submitDraft(): boolean {
+    setSubmittedName(query);
     const profile = form.validateDraft();
-    if (profile) addPlayer(namesake?.name ?? profile.name, addPlayerByName(sessionId, profile));
+    if (!profile) return false;
+    return addPlayer(namesake?.name ?? profile.name, addPlayerByName(sessionId, profile));
   }
+
+  function handleAddPress() {
+    // The second press of a double tap finds the field empty. One with a new name is deliberate.
+    if (isCoolingDown && hasPendingName) submitDraft();
+    else runWithCooldown(submitDraft);
+  }
+
+  useUnsavedChanges(hasPendingName);
+  useImperativeHandle(ref, () => ({ submitPendingName: () => !hasPendingName || submitDraft() }));
 
   return (
     <View style={styles.form}>
@@ -66,11 +100,12 @@ export function AddPlayerForm({ isForLatecomer = false, onAdded }: AddPlayerForm
           form={form}
           onSubmit={submitDraft}
           autoFocus={isForLatecomer}
+          onFocus={() => setIsExpanded(true)}
           onBlur={() => setLastAddedName(null)}
           placeholder="Type a name"
           enterKeyHint={isForLatecomer ? "done" : "next"}
           hint={isSavedPlayer ? "This is a saved player. Someone else? Add an initial." : undefined}
-          trailing={<Button label="Add" icon="add" isCompact onPress={submitDraft} />}
+          trailing={<Button label="Add" icon="add" isCompact onPress={handleAddPress} />}
         />
         <Text
           aria-live="polite"
@@ -100,7 +135,9 @@ export function AddPlayerForm({ isForLatecomer = false, onAdded }: AddPlayerForm
           ))}
         </ScrollView>
       )}
-      <DetailFields form={form} onSubmit={submitDraft} />
+      {(!isCollapsible || isExpanded || form.hasChanges) && (
+        <DetailFields form={form} onSubmit={submitDraft} />
+      )}
     </View>
   );
 }

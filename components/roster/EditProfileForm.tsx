@@ -1,4 +1,5 @@
 import { Button } from "@/components/ui/Button";
+import { useUnsavedChanges } from "@/components/ui/useUnsavedChanges";
 import { useProfileForm } from "@/hooks/useProfileForm";
 import type { PlayerProfile } from "@/types/records";
 
@@ -11,6 +12,7 @@ interface EditProfileFormProps {
 
 export function EditProfileForm({ profile, onSave }: EditProfileFormProps) {
   const form = useProfileForm(() => profile);
+  useUnsavedChanges(form.hasChanges);
 
   function submitDraft() {
     const validProfile = form.validateDraft();

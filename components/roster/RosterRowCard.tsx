@@ -2,9 +2,11 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
 import { SwitchIndicator } from "@/components/ui/SwitchIndicator";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACING } from "@/constants/layout";
+import { useTheme } from "@/context/ThemeContext";
 import type { RosterRow } from "@/engine/roster/rosterRows";
 import { useCommand } from "@/hooks/useCommand";
 import { playHaptic } from "@/lib/haptics";
@@ -26,6 +28,7 @@ export const RosterRowCard = memo(function RosterRowCard({
   partnerName,
   onEdit,
 }: RosterRowCardProps) {
+  const { colors } = useTheme();
   const runCommand = useCommand();
   const isHere = status !== "checkedOut";
 
@@ -54,6 +57,7 @@ export const RosterRowCard = memo(function RosterRowCard({
             <PlayerTag label={`With ${partnerName}`} icon="lock-closed" tone="violet" />
           ) : null}
         </PlayerSummary>
+        <Icon name="create-outline" color={colors.muted} />
       </Touchable>
       <Touchable
         role="switch"
@@ -72,7 +76,11 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", gap: 0, padding: 0 },
   summary: {
     flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
     paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
   },

@@ -5,6 +5,7 @@ import { MenuRow } from "@/components/ui/MenuRow";
 import { PickerField } from "@/components/ui/PickerField";
 import { SegmentedChoice } from "@/components/ui/SegmentedChoice";
 import { TextField } from "@/components/ui/TextField";
+import { useUnsavedChanges } from "@/components/ui/useUnsavedChanges";
 import {
   MAX_MATCH_MINUTES,
   MIN_MATCH_MINUTES,
@@ -37,6 +38,7 @@ export function SessionFields({ form, children }: SessionFieldsProps) {
   const { settings, errors, nameFieldRef, setField } = form;
   const dispatch = useAppDispatch();
   const timedMatches = usePaidAction("timedMatches");
+  useUnsavedChanges(form.hasChanges);
 
   return (
     <>

@@ -4,6 +4,7 @@ import { useSheetCommand } from "@/components/live/useSheetCommand";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
+import { useUnsavedChanges } from "@/components/ui/useUnsavedChanges";
 import type { Court } from "@/types/records";
 
 interface RenameCourtSheetProps {
@@ -16,6 +17,7 @@ function RenameCourtForm({ court, onClose }: RenameCourtSheetProps) {
   const [error, setError] = useState<string>();
   const runAndClose = useSheetCommand(onClose);
   const saveLabel = () => runAndClose({ type: "renameCourt", courtId: court.id, label }, setError);
+  useUnsavedChanges(label !== court.label);
 
   return (
     <>
@@ -29,6 +31,7 @@ function RenameCourtForm({ court, onClose }: RenameCourtSheetProps) {
           setError(undefined);
         }}
         onSubmitEditing={saveLabel}
+        autoFocus
         autoCapitalize="words"
         enterKeyHint="done"
         selectTextOnFocus

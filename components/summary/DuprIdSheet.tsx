@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
+import { useUnsavedChanges } from "@/components/ui/useUnsavedChanges";
 import { useGuardedDispatch } from "@/hooks/useCommand";
 import { editPlayers } from "@/slices/playerThunks";
 import type { Player } from "@/types/records";
@@ -16,6 +17,7 @@ function DuprIdForm({ player, onClose }: DuprIdSheetProps) {
   const dispatchGuarded = useGuardedDispatch();
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
+  useUnsavedChanges(text !== "");
 
   const saveId = () => {
     if (text.trim() === "") {

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "@/constants/layout";
 import { TRANSITION_MS } from "@/constants/motion";
 
+import { ConfirmDialog } from "./ConfirmDialog";
 import { Overlay } from "./Overlay";
 import {
   SheetBackdrop,
@@ -18,6 +19,7 @@ import {
 } from "./SheetChrome";
 import { SheetTextInput } from "./SheetTextInput";
 import { TextInputContext } from "./TextInputContext";
+import { UnsavedChangesContext } from "./useUnsavedChanges";
 
 const MAX_SHEET_WIDTH = 560;
 const ANIMATION = { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) };
@@ -34,7 +36,14 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function SheetPanel({ onClose, title, subtitle, footer, children }: Omit<SheetProps, "isOpen">) {
+type OpenSheetProps = Omit<SheetProps, "isOpen">;
+
+interface SheetPanelProps extends OpenSheetProps {
+  isSwipeEnabled: boolean;
+}
+
+function SheetPanel({ isSwipeEnabled, children, ...chromeProps }: SheetPanelProps) {
+  const { footer, onClose } = chromeProps;
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -42,9 +51,7 @@ function SheetPanel({ onClose, title, subtitle, footer, children }: Omit<SheetPr
 
   return (
     <GestureHandlerRootView>
-      <SheetChromeContext
-        value={{ title, subtitle, footer, onClose, onFooterHeightChange: setFooterHeight }}
-      >
+      <SheetChromeContext value={{ ...chromeProps, onFooterHeightChange: setFooterHeight }}>
         <TextInputContext value={SheetTextInput}>
           <BottomSheet
             // By default the library exposes the whole sheet as one slider.
@@ -52,7 +59,7 @@ function SheetPanel({ onClose, title, subtitle, footer, children }: Omit<SheetPr
             accessibilityRole={null}
             accessibilityLabel={null}
             animationConfigs={ANIMATION}
-            enablePanDownToClose
+            enablePanDownToClose={isSwipeEnabled}
             // Dragging by the header only leaves vertical swipes to lists and picker wheels.
             enableContentPanningGesture={false}
             enableOverDrag={false}
@@ -75,14 +82,38 @@ function SheetPanel({ onClose, title, subtitle, footer, children }: Omit<SheetPr
   );
 }
 
-export function Sheet({ isOpen, ...panelProps }: SheetProps) {
-  if (!isOpen) return null;
+function OpenSheet({ onClose, ...panelProps }: OpenSheetProps) {
+  const [hasChanges, setHasChanges] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose() {
+    if (!hasChanges) return onClose();
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(true);
+  }
 
   return (
-    <Overlay role="dialog" label={panelProps.title} onClose={panelProps.onClose}>
-      <SheetPanel {...panelProps} />
-    </Overlay>
+    <>
+      <Overlay role="dialog" label={panelProps.title} onClose={requestClose}>
+        <UnsavedChangesContext value={setHasChanges}>
+          <SheetPanel {...panelProps} isSwipeEnabled={!hasChanges} onClose={requestClose} />
+        </UnsavedChangesContext>
+      </Overlay>
+      <ConfirmDialog
+        isOpen={isConfirmingDiscard}
+        title="Discard your changes?"
+        message="They haven't been saved yet."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </>
   );
+}
+
+export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
 }
 
 const styles = StyleSheet.create({

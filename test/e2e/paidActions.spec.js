@@ -18,7 +18,14 @@ const PAID_ACTIONS = [
     steps: [(page) => page.getByRole("radio", { name: "3 to 30 courts" }).click()],
   },
   { name: "a timed session", path: "/new", steps: ["Match length"] },
-  { name: "an external rating", path: "roster", steps: ["Add an external rating"] },
+  {
+    name: "an external rating",
+    path: "roster",
+    steps: [
+      (page) => page.getByRole("textbox", { name: "Player name" }).click(),
+      "Add an external rating",
+    ],
+  },
   { name: "a partner lock", path: "roster", steps: ["Partner locks"] },
   { name: "another court", path: "courts", steps: ["+ Court"] },
   {

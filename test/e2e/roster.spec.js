@@ -1,4 +1,4 @@
-import { getButton, getCard, getSheet } from "./support/courts";
+import { confirmDialog, getButton, getCard, getSheet } from "./support/courts";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { expirePaidPlan, startOnPaidPlan } from "./support/plan";
 import { addPlayers, createPlayerNames, createSession, submitPlayer } from "./support/roster";
@@ -53,6 +53,37 @@ test("a checked-out player is not sent to a court", async ({ page }) => {
   await getButton(page, "Done").click();
   await expect(getCard(page, "Court 1")).toContainText("Eli");
   await expect(getCard(page, "Court 1")).not.toContainText("Ana");
+});
+
+test("Done adds a name that was typed but not yet added", async ({ page }) => {
+  await createSession(page);
+  await addPlayers(page, createPlayerNames(3));
+  await getNameField(page).fill("Dev");
+  await getButton(page, "Done").click();
+  await expect(getCard(page, "Court 1")).toContainText("Dev");
+});
+
+test.describe("closing a sheet with unsaved changes", () => {
+  const getEditSheet = (page) => getSheet(page, "Edit player");
+
+  test.beforeEach(async ({ page }) => {
+    await createSession(page);
+    await addPlayers(page, ["Ana"]);
+    await getButton(page, "Edit Ana").click();
+    await getNameField(getEditSheet(page)).fill("Ana Ruiz");
+    await getButton(getEditSheet(page), "Close").click();
+  });
+
+  test("Keep editing returns to the typed text", async ({ page }) => {
+    await confirmDialog(page, "Keep editing");
+    await expect(getNameField(getEditSheet(page))).toHaveValue("Ana Ruiz");
+  });
+
+  test("Discard closes the sheet without saving", async ({ page }) => {
+    await confirmDialog(page, "Discard");
+    await expect(getEditSheet(page)).toBeHidden();
+    await expect(getButton(page, "Edit Ana")).toBeVisible();
+  });
 });
 
 test("a player can be edited and deleted", async ({ page }) => {
