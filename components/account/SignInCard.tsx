@@ -31,7 +31,7 @@ export function SignInCard({ firebase, mode, submitLabel }: SignInCardProps) {
       <View style={styles.intro}>
         <Image aria-hidden source={require("../../assets/images/logo.png")} style={styles.logo} />
         <Text variant="title" isCentered>
-          {isSignUp ? "Welcome to Fairfour" : "Welcome back"}
+          {isSignUp ? "Welcome to Fairfour" : "Sign in to Fairfour"}
         </Text>
         <Text variant="detail" isMuted isCentered>
           An account lets you share live links. Your players and sessions come with you.

@@ -27,6 +27,8 @@ export function SyncIndicator() {
 
   // "Saved here" would contradict the save error banner.
   if (isSaveFailing) return null;
+  // A workspace that never syncs has no status to report.
+  if (sessionId === null && status === "off") return null;
   return (
     <View style={styles.row}>
       <Icon name={icon} size={14} color={colors.muted} />

@@ -9,7 +9,7 @@ import { Icon, type IconName } from "./Icon";
 import { PaidMark } from "./PaidMark";
 import { Text } from "./Text";
 
-interface Shortcut {
+export interface Shortcut {
   label: string;
   icon: IconName;
   tone: Tone;
@@ -17,7 +17,7 @@ interface Shortcut {
   onPress: () => void;
 }
 
-/** Two or three equal tiles that each open a screen or a sheet. */
+/** Up to three equal tiles that each open a screen or a sheet. */
 export function ShortcutRow({ shortcuts }: { shortcuts: Shortcut[] }) {
   const { tones } = useTheme();
   return (

@@ -3,7 +3,7 @@ import type { Mode } from "@/types/records";
 export const MODE_LABELS: Record<Mode, { label: string; description: string }> = {
   smart: {
     label: "Smart",
-    description: "Even teams and new partners, longest wait first.",
+    description: "Even teams, new partners and fair waits.",
   },
   mixed: {
     label: "Mixed doubles",
@@ -11,14 +11,14 @@ export const MODE_LABELS: Record<Mode, { label: string; description: string }> =
   },
   skill: {
     label: "Skill-separated",
-    description: "Games within a level: under 3.0, 3.0 to 3.9, or 4.0 and up.",
+    description: "By level: under 3.0, 3.0 to 3.9, 4.0 and up.",
   },
   fcfo: {
     label: "First come first off",
-    description: "Strict queue order. Finish a game, join the back.",
+    description: "Strict order: play, then join the back.",
   },
   roundRobinIndividual: {
     label: "Round robin individual",
-    description: "A new partner every round, with byes shared evenly.",
+    description: "A new partner each round, and even byes.",
   },
 };

@@ -9,12 +9,7 @@ import { signedIn } from "@/slices/accountSlice";
 import { syncStatusChanged } from "@/slices/syncSlice";
 import { createTestDevice } from "../support/store";
 
-test.each([
-  ["pro", "synced", "Synced"],
-  ["pro", "syncing", "Syncing"],
-  ["pro", "paused", "Saved here"],
-  ["free", "synced", "Saved here"],
-])("outside a session, the %s plan's %s status reads %s", async (plan, status, expectedLabel) => {
+async function renderIndicator(plan, status) {
   const device = await createTestDevice();
   device.dispatch(signedIn({ uid: "owner", email: "owner@fairfour.test" }));
   device.setPlan(plan);
@@ -27,8 +22,20 @@ test.each([
   );
 
   await act(async () => device.dispatch(syncStatusChanged(status)));
+}
 
+test.each([
+  ["synced", "Synced"],
+  ["syncing", "Syncing"],
+  ["paused", "Saved here"],
+])("outside a session, the paid plan's %s status reads %s", async (status, expectedLabel) => {
+  await renderIndicator("pro", status);
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test("outside a session, the free plan shows no status", async () => {
+  await renderIndicator("free", "synced");
+  expect(screen.queryByText(/Synced|Saved here/)).toBeNull();
 });
 
 describe("subscribeToResume", () => {
