@@ -80,7 +80,8 @@ export const tableStyles = StyleSheet.create({
   wideRow: { marginHorizontal: SPACING.lg, borderLeftWidth: 1, borderRightWidth: 1 },
   firstWideRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastWideRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  playerCells: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center" },
+  // With `flexShrink` too, Yoga would ignore the basis, and the figures would never wrap.
+  playerCells: { flexGrow: 1, maxWidth: "100%", flexDirection: "row", alignItems: "center" },
   rankCell: { width: MIN_TARGET_SIZE },
   nameCell: { flex: 1, alignItems: "flex-start" },
   statCells: { flexDirection: "row", alignItems: "center" },
