@@ -5,9 +5,8 @@ import type { ImportRow } from "@/engine/roster/importPlan";
 import { getNameKey } from "@/engine/roster/nameKey";
 import { findNamesake, getNameTakenMessage, type KnownPlayers } from "@/engine/roster/playerSearch";
 import { planRepeat } from "@/engine/roster/repeatSession";
-import { isPresent } from "@/engine/roster/rosterRows";
 import { RuleError } from "@/engine/RuleError";
-import { getPresentCount } from "@/engine/session/attendance";
+import { getPresentCount, isPresent } from "@/engine/session/attendance";
 import type { AppThunk, RootState } from "@/store";
 import type { PlayerId, PlayerProfile, SessionId } from "@/types/records";
 
@@ -35,7 +34,7 @@ export function checkInPlayers(sessionId: SessionId, playerIds: PlayerId[]): App
     const plan = selectPlan(getState());
     const known = selectKnownPlayers(getState(), sessionId);
     const vacancyCount = Math.max(0, getPlayerLimit(plan) - getPresentCount(known));
-    const absentIds = playerIds.filter((id) => !isPresent(known.sessionPlayers, id));
+    const absentIds = playerIds.filter((id) => !isPresent(known, id));
     const admittedIds = absentIds.slice(0, vacancyCount);
     if (admittedIds.length > 0) {
       dispatch(
@@ -57,7 +56,7 @@ export function addPlayerByName(sessionId: SessionId, profile: PlayerProfile): A
     const namesake = findNamesake(profile.name, known);
     if (!namesake) {
       dispatch(addPlayerToSession(sessionId, profile));
-    } else if (isPresent(known.sessionPlayers, namesake.id)) {
+    } else if (isPresent(known, namesake.id)) {
       throw new RuleError("invalidInput", getNameTakenMessage(namesake.name));
     } else {
       dispatch(

@@ -10,7 +10,7 @@ import { SPACING } from "@/constants/layout";
 import { useSessionId } from "@/context/SessionContext";
 import { findNamesake, searchPlayers } from "@/engine/roster/playerSearch";
 import { DEFAULT_PROFILE } from "@/engine/roster/profile";
-import { isPresent } from "@/engine/roster/rosterRows";
+import { isPresent } from "@/engine/session/attendance";
 import { useGuardedDispatch } from "@/hooks/useCommand";
 import { useCooldown } from "@/hooks/useCooldown";
 import { useKnownPlayers } from "@/hooks/useKnownPlayers";
@@ -58,12 +58,12 @@ export function AddPlayerForm({
   const query = form.draft.name.trim();
   const hasPendingName = query !== "" && query !== submittedName;
   const namesake = findNamesake(query, known);
-  const isSavedPlayer = namesake !== undefined && !isPresent(known.sessionPlayers, namesake.id);
+  const isSavedPlayer = namesake !== undefined && !isPresent(known, namesake.id);
   const candidates = query
     ? searchPlayers(known.savedPlayers, query)
     : known.savedPlayers.filter(({ id }) => isForLatecomer && known.sessionPlayers[id]);
   const suggestions = candidates
-    .filter(({ id }) => !isPresent(known.sessionPlayers, id))
+    .filter(({ id }) => !isPresent(known, id))
     .slice(0, MAX_SUGGESTION_COUNT);
 
   function addPlayer(name: string, thunk: AppThunk<void>): boolean {

@@ -8,7 +8,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useSessionId } from "@/context/SessionContext";
-import { isPresent } from "@/engine/roster/rosterRows";
+import { isPresent } from "@/engine/session/attendance";
 import { useGuardedDispatch } from "@/hooks/useCommand";
 import { useKnownPlayers } from "@/hooks/useKnownPlayers";
 import { playHaptic } from "@/lib/haptics";
@@ -32,7 +32,11 @@ export function SavedPlayersSheet({ onEdit, onClose }: SavedPlayersSheetProps) {
   // The order is fixed when the sheet opens, so that adding a player moves no row.
   const [initialSessionPlayers] = useState(sessionPlayers);
   const orderedPlayers = useMemo(
-    () => partition(savedPlayers, ({ id }) => !isPresent(initialSessionPlayers, id)).flat(),
+    () =>
+      partition(
+        savedPlayers,
+        ({ id }) => !isPresent({ sessionPlayers: initialSessionPlayers }, id),
+      ).flat(),
     [savedPlayers, initialSessionPlayers],
   );
 
@@ -46,7 +50,7 @@ export function SavedPlayersSheet({ onEdit, onClose }: SavedPlayersSheetProps) {
         <PlayerSummary name={player.name} profile={player} />
       </Touchable>
       <View style={styles.action}>
-        {isPresent(sessionPlayers, player.id) ? (
+        {isPresent({ sessionPlayers }, player.id) ? (
           <PlayerTag label="Here" icon="checkmark-circle" tone="green" />
         ) : (
           <Button

@@ -1,10 +1,6 @@
-import { useState } from "react";
-
 import { useSheetCommand } from "@/components/live/useSheetCommand";
-import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import { TextField } from "@/components/ui/TextField";
-import { useUnsavedChanges } from "@/components/ui/useUnsavedChanges";
+import { SingleFieldForm, type SubmitText } from "@/components/ui/SingleFieldForm";
 import type { Court } from "@/types/records";
 
 interface RenameCourtSheetProps {
@@ -12,39 +8,23 @@ interface RenameCourtSheetProps {
   onClose: () => void;
 }
 
-function RenameCourtForm({ court, onClose }: RenameCourtSheetProps) {
-  const [label, setLabel] = useState(court.label);
-  const [error, setError] = useState<string>();
+export function RenameCourtSheet({ court, onClose }: RenameCourtSheetProps) {
   const runAndClose = useSheetCommand(onClose);
-  const saveLabel = () => runAndClose({ type: "renameCourt", courtId: court.id, label }, setError);
-  useUnsavedChanges(label !== court.label);
+  const saveLabel: SubmitText = (label, showError) =>
+    runAndClose({ type: "renameCourt", courtId: court.id, label }, showError);
 
   return (
-    <>
-      <TextField
+    <Sheet isOpen title="Rename court" onClose={onClose}>
+      <SingleFieldForm
         label="Court name"
         hint="Announcements use this name."
-        error={error}
-        value={label}
-        onChangeText={(text) => {
-          setLabel(text);
-          setError(undefined);
-        }}
-        onSubmitEditing={saveLabel}
-        autoFocus
+        initialValue={court.label}
         autoCapitalize="words"
         enterKeyHint="done"
         selectTextOnFocus
+        submitLabel="Save"
+        onSubmit={saveLabel}
       />
-      <Button label="Save" onPress={saveLabel} />
-    </>
-  );
-}
-
-export function RenameCourtSheet({ court, onClose }: RenameCourtSheetProps) {
-  return (
-    <Sheet isOpen title="Rename court" onClose={onClose}>
-      <RenameCourtForm court={court} onClose={onClose} />
     </Sheet>
   );
 }

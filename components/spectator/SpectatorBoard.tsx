@@ -1,4 +1,3 @@
-import keyBy from "lodash/keyBy";
 import { memo, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -15,7 +14,7 @@ import { SPACING } from "@/constants/layout";
 import { getDisplayNames } from "@/engine/roster/displayNames";
 import type { WaitEstimate } from "@/engine/rotation/waitEstimates";
 import { getVisibleCourts } from "@/engine/session/courts";
-import { getMatchesOnCourt, getQueueCards } from "@/engine/session/queue";
+import { getMatchesByCourtId, getQueueCards } from "@/engine/session/queue";
 import type { BoardCourt } from "@/types/board";
 import type { LiveBoard } from "@/types/liveLink";
 
@@ -43,7 +42,7 @@ export function SpectatorBoard({
   const playerProps = { ...otherProps, names: getDisplayNames(board.sessionPlayers) };
   const cards = getQueueCards(board);
   const frontEntries = getFrontEntries(cards);
-  const matchesByCourtId = keyBy(getMatchesOnCourt(board), "placement.courtId");
+  const matchesByCourtId = getMatchesByCourtId(board);
   const renderEntry = (entry: QueueEntry, index: number) => (
     <QueueMatchCard key={index} {...entry} style={styles.card} {...playerProps} />
   );

@@ -49,7 +49,7 @@ function BarFrame({
   );
 }
 
-/** Pins the watched player's place or court above the board, or invites the choice. */
+/** Shows the watched player's queue position or court, or a prompt to choose a player. */
 export function WatchBar({ board, playerId, estimate, onChoosePress }: WatchBarProps) {
   const buttonProps = { isCompact: true, onPress: onChoosePress, style: styles.action };
 

@@ -1,9 +1,5 @@
-import { useState } from "react";
-
-import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import { TextField } from "@/components/ui/TextField";
-import { useUnsavedChanges } from "@/components/ui/useUnsavedChanges";
+import { SingleFieldForm, type SubmitText } from "@/components/ui/SingleFieldForm";
 import { useGuardedDispatch } from "@/hooks/useCommand";
 import { editPlayers } from "@/slices/playerThunks";
 import type { Player } from "@/types/records";
@@ -13,47 +9,29 @@ interface DuprIdSheetProps {
   onClose: () => void;
 }
 
-function DuprIdForm({ player, onClose }: DuprIdSheetProps) {
+/** Adds a missing id without the roster, which an ended session no longer shows. */
+export function DuprIdSheet({ player, onClose }: DuprIdSheetProps) {
   const dispatchGuarded = useGuardedDispatch();
-  const [text, setText] = useState("");
-  const [error, setError] = useState<string>();
-  useUnsavedChanges(text !== "");
 
-  const saveId = () => {
+  const saveId: SubmitText = (text, showError) => {
     if (text.trim() === "") {
-      setError("Enter the ID from the player's DUPR profile");
+      showError("Enter the ID from the player's DUPR profile");
       return;
     }
     const edit = { playerId: player.id, profile: { ...player, externalId: text } };
-    if (dispatchGuarded(editPlayers([edit]), setError)) onClose();
+    if (dispatchGuarded(editPlayers([edit]), showError)) onClose();
   };
 
   return (
-    <>
-      <TextField
+    <Sheet isOpen title="Add DUPR ID" subtitle={player.name} onClose={onClose}>
+      <SingleFieldForm
         label="DUPR ID"
-        value={text}
-        error={error}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setError(undefined);
-        }}
-        onSubmitEditing={saveId}
-        autoFocus
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"
+        submitLabel="Save"
+        onSubmit={saveId}
       />
-      <Button label="Save" onPress={saveId} />
-    </>
-  );
-}
-
-/** Adds a missing id without the roster, which an ended session no longer shows. */
-export function DuprIdSheet({ player, onClose }: DuprIdSheetProps) {
-  return (
-    <Sheet isOpen title="Add DUPR ID" subtitle={player.name} onClose={onClose}>
-      <DuprIdForm player={player} onClose={onClose} />
     </Sheet>
   );
 }

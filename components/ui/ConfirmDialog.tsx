@@ -17,7 +17,6 @@ interface ConfirmDialogProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -28,7 +27,6 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel = "Cancel",
-  isDestructive = true,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
@@ -68,7 +66,7 @@ export function ConfirmDialog({
             />
             <Button
               label={confirmLabel}
-              variant={isDestructive ? "danger" : "primary"}
+              variant="danger"
               onPress={onConfirm}
               style={styles.action}
             />

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_COMPACT_FONT_SCALE, RADIUS } from "@/constants/layout";
+import { RADIUS } from "@/constants/layout";
 import { playHaptic } from "@/lib/haptics";
 
 import { IconButton } from "./IconButton";
-import { Text } from "./Text";
 
 interface StepperProps {
   /** Names the buttons: "Decrease <label>" and "Increase <label>". */
@@ -14,13 +13,12 @@ interface StepperProps {
   onChange: (value: number) => void;
   min: number;
   max: number;
-  step?: number;
-  /** Replaces the plain number between the buttons. */
-  children?: ReactNode;
+  /** Shows `value` between the buttons. */
+  children: ReactNode;
 }
 
-export function Stepper({ label, value, onChange, min, max, step = 1, children }: StepperProps) {
-  const changeBy = (delta: number) => {
+export function Stepper({ label, value, onChange, min, max, children }: StepperProps) {
+  const changeValue = (delta: number) => {
     playHaptic("light");
     onChange(value + delta);
   };
@@ -31,28 +29,17 @@ export function Stepper({ label, value, onChange, min, max, step = 1, children }
         icon="remove"
         tone="neutral"
         label={`Decrease ${label}`}
-        isDisabled={value - step < min}
-        onPress={() => changeBy(-step)}
+        isDisabled={value <= min}
+        onPress={() => changeValue(-1)}
         style={styles.button}
       />
-      {children ?? (
-        <Text
-          aria-live="polite"
-          variant="title"
-          isTabular
-          isCentered
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
+      {children}
       <IconButton
         icon="add"
         tone="blue"
         label={`Increase ${label}`}
-        isDisabled={value + step > max}
-        onPress={() => changeBy(step)}
+        isDisabled={value >= max}
+        onPress={() => changeValue(1)}
         style={styles.button}
       />
     </View>
@@ -62,5 +49,4 @@ export function Stepper({ label, value, onChange, min, max, step = 1, children }
 const styles = StyleSheet.create({
   stepper: { flexDirection: "row", alignItems: "center", gap: 2 },
   button: { borderRadius: RADIUS.control },
-  value: { minWidth: 40 },
 });

@@ -3,6 +3,7 @@ import omit from "lodash/omit";
 import * as v from "valibot";
 
 import { isFeatureAllowed } from "@/engine/plan/limits";
+import { isPresent } from "@/engine/session/attendance";
 import type { Player, PlayerProfile } from "@/types/records";
 import type { Plan } from "@/types/session";
 
@@ -11,7 +12,6 @@ import { findPlayerByNameKey, getNameTakenMessage, type KnownPlayers } from "./p
 import { DEFAULT_PROFILE, profileSchema } from "./profile";
 import { roundToSkill } from "./reader/fieldValues";
 import type { ListItem } from "./reader/listItem";
-import { isPresent } from "./rosterRows";
 
 /** What the organizer changed on one row of the preview. */
 export interface ImportEdit extends Partial<PlayerProfile> {
@@ -48,7 +48,7 @@ export function planImport(
   const listedCounts = countBy(items.filter(isListedPlayer), getCachedNameKey);
   const isNameHere = (nameKey: string) => {
     const namesake = findPlayerByNameKey(nameKey, known);
-    return namesake !== undefined && isPresent(known.sessionPlayers, namesake.id);
+    return namesake !== undefined && isPresent(known, namesake.id);
   };
 
   const rows = assignKeys(items).map(({ key, item }) => {

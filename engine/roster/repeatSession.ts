@@ -5,13 +5,12 @@ import sortBy from "lodash/sortBy";
 
 import { getCourtLimit, getPlayerLimit, isFeatureAllowed } from "@/engine/plan/limits";
 import { getPlayerMatches } from "@/engine/records/history";
+import { isPresent } from "@/engine/session/attendance";
 import { getVisibleCourts } from "@/engine/session/courts";
 import type { SessionSetup } from "@/engine/session/createSession";
 import { MAX_INITIAL_COURT_COUNT } from "@/engine/session/settings";
 import type { PlayerId, Timestamp } from "@/types/records";
 import type { EngineContext, SessionState } from "@/types/session";
-
-import { isPresent } from "./rosterRows";
 
 interface RepeatPlan {
   setup: SessionSetup;
@@ -45,7 +44,7 @@ export function planRepeat(
   const [attendeeIds, noShowIds] = partition(
     // Whoever played least last time is first in the queue.
     sortBy(savedIds, countGames),
-    (id) => isPresent(previous.sessionPlayers, id) || countGames(id) > 0,
+    (id) => isPresent(previous, id) || countGames(id) > 0,
   );
   const playerLimit = getPlayerLimit(plan);
   return {

@@ -28,8 +28,3 @@ export function getRosterRows(
     })
     .filter(({ player, status }) => !player?.deletedAt || status !== "checkedOut");
 }
-
-/** A player on a break is present. */
-export function isPresent(sessionPlayers: SessionState["sessionPlayers"], id: PlayerId): boolean {
-  return (sessionPlayers[id]?.attendance.status ?? "checkedOut") !== "checkedOut";
-}

@@ -11,6 +11,7 @@ import {
   getCourtPlayers,
   getSheet,
   openFinishSheet,
+  openTab,
 } from "./support/courts";
 import { expect, expectAccessible, getSpeech, test } from "./support/fixtures";
 import { expirePaidPlan, startOnPaidPlan } from "./support/plan";
@@ -147,14 +148,14 @@ test("a tablet shows the courts in columns beside the queue", async ({ page }) =
 
 test("a player deleted on court finishes the game and cannot be kept playing", async ({ page }) => {
   await startSession(page);
-  await page.getByRole("tab", { name: "Roster" }).click();
+  await openTab(page, "Roster");
   await getButton(page, "Edit Ana").click();
   await page.getByRole("button", { name: /^Delete/ }).click();
   await page
     .getByRole("alertdialog")
     .getByRole("button", { name: /^Delete/ })
     .click();
-  await page.getByRole("tab", { name: "Courts" }).click();
+  await openTab(page, "Courts");
 
   await getButton(getCard(page, "Court 1"), "Ana").click();
   await expect(getButton(getSheet(page, "Ana"), "Substitute")).toBeVisible();
@@ -191,7 +192,7 @@ test("after the plan expires the third court stays empty and says why", async ({
 test("before the roster is done the live view offers to start play", async ({ page }) => {
   await createSession(page);
   await addPlayers(page, createPlayerNames(4));
-  await page.getByRole("tab", { name: "Courts" }).click();
+  await openTab(page, "Courts");
 
   await getButton(page, "Start play").click();
 

@@ -1,10 +1,10 @@
 import { editPlayers } from "@/slices/playerThunks";
 import { selectSavedPlayers } from "@/slices/workspaceSelectors";
 
-import { getButton, getSheet } from "./support/courts";
+import { getButton, getSheet, getUpgradeSheet } from "./support/courts";
 import { expect, test } from "./support/fixtures";
 import { expirePaidPlan } from "./support/plan";
-import { downloadJson, endSessionFromHome, seedDevice } from "./support/results";
+import { downloadJson, endSessionFromHome, getSessionCard, seedDevice } from "./support/results";
 import { submitPlayer } from "./support/roster";
 
 /** A step is a button's name or a function. A path without a leading slash is in the session. */
@@ -48,8 +48,6 @@ const PAID_ACTIONS = [
   { name: "the JSON export", path: "summary", steps: ["Export JSON"] },
   { name: "the DUPR export", path: "summary", steps: ["Export DUPR"] },
 ];
-
-const getUpgradeSheet = (page) => getSheet(page, "Upgrade to Pro");
 
 /** Stores an active session with two results, and a past session for each of `pastNames`. */
 async function prepareSessions(page, plan, pastNames, setup) {
@@ -127,7 +125,7 @@ test("after expiry, a link to an older session opens it only once the plan is re
   page,
 }) => {
   await prepareSessions(page, "pro", ["Monday", "Tuesday"]);
-  await page.getByRole("button", { name: /^Monday,/ }).click();
+  await getSessionCard(page, "Monday").click();
   await expect(page).toHaveURL(/summary/);
   await expirePaidPlan(page);
 

@@ -1,9 +1,7 @@
-import { getButton } from "./support/courts";
+import { getButton, getUpgradeSheet } from "./support/courts";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { startOnPaidPlan } from "./support/plan";
 import { createSession } from "./support/roster";
-
-const getUpgradeSheet = (page) => page.getByRole("dialog", { name: "Upgrade to Pro" });
 
 for (const colorScheme of ["light", "dark"]) {
   test(`Settings and what it opens pass axe in ${colorScheme}`, async ({ page }) => {
