@@ -33,10 +33,11 @@ export type BoardItem = { key: string } & (
   | { type: "break"; playerId: PlayerId }
 );
 
-function explainOpenCourt(state: SessionState): string {
+/** Open courts fill in order, and `index` is this one's position among them. */
+function explainOpenCourt(state: SessionState, index: number): string {
   if (state.session.isLastGames) return "No more matches start";
   if (isHoldWaiting(state)) return "Waiting for the next court to finish";
-  const missingCount = PLAYERS_PER_MATCH - getAvailableIds(state).length;
+  const missingCount = (index + 1) * PLAYERS_PER_MATCH - getAvailableIds(state).length;
   if (missingCount > 0) return `Needs ${formatCount(missingCount, "more player")}`;
   return state.session.mode === "roundRobinIndividual"
     ? "Waiting for the round to finish"
@@ -56,11 +57,14 @@ function describeLeavers(state: SessionState, match: Match): string | undefined 
 export function getCourtItems(state: SessionState, plan: Plan, columnCount: number): BoardItem[] {
   const matchesByCourt = keyBy(getMatchesOnCourt(state), "placement.courtId");
   const usableCourts = getUsableCourts(state.courts, plan);
-  const openCourtNote = explainOpenCourt(state);
+  const openCourts = usableCourts.filter(
+    ({ id, status }) => status === "open" && !matchesByCourt[id],
+  );
   const entries = getVisibleCourts(state.courts).map((court): CourtEntry => {
     const match = matchesByCourt[court.id];
     const isOverPlanLimit = !usableCourts.includes(court);
-    const emptyNote = court.status === "open" && !isOverPlanLimit ? openCourtNote : undefined;
+    const openIndex = openCourts.indexOf(court);
+    const emptyNote = openIndex === -1 ? undefined : explainOpenCourt(state, openIndex);
     return {
       court,
       matchId: match?.id,
