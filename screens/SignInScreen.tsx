@@ -7,11 +7,13 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { useServices } from "@/context/ServicesContext";
+import { useCooldown } from "@/hooks/useCooldown";
 import type { SignInMode } from "@/hooks/useSignInForm";
 
 export function SignInScreen() {
   const { firebase } = useServices();
   const [mode, setMode] = useState<SignInMode>("signIn");
+  const { runWithCooldown } = useCooldown();
   const isSignUp = mode === "signUp";
   const title = isSignUp ? "Create account" : "Sign in";
 
@@ -23,7 +25,7 @@ export function SignInScreen() {
           <Button
             label={isSignUp ? "I already have an account" : "Create an account"}
             variant="secondary"
-            onPress={() => setMode(isSignUp ? "signIn" : "signUp")}
+            onPress={() => runWithCooldown(() => setMode(isSignUp ? "signIn" : "signUp"))}
           />
         </>
       ) : (
