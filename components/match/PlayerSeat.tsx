@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TARGET_SIZE, RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
@@ -46,7 +47,7 @@ export const PlayerSeat = memo(function PlayerSeat({
       <View style={styles.name}>
         <PlayerName name={name} numberOfLines={2} tone={isHighlighted ? "blue" : undefined} />
       </View>
-      {trailing}
+      {trailing ? <FontScaleLimit>{trailing}</FontScaleLimit> : null}
     </>
   );
 

@@ -39,7 +39,7 @@ function CompactLineup({ teams, names }: { teams: Teams; names: PlayerNames }) {
   if (hasOpenSeats(teams)) {
     return (
       <View style={styles.fill}>
-        <View style={styles.row}>
+        <View style={styles.wrappedNames}>
           {renderNames(teams.teamA).map((name, index) => (
             <Fragment key={index}>
               {index > 0 && (
@@ -124,5 +124,6 @@ const styles = StyleSheet.create({
   heading: { width: "27%" },
   title: { fontWeight: "800" },
   fill: { flex: 1 },
+  wrappedNames: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
   trailingTeam: { alignItems: "flex-end" },
 });

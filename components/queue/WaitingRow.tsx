@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import type { PlayerListProps } from "@/components/match/players.types";
 import { PlayerSeat } from "@/components/match/PlayerSeat";
 import { Text } from "@/components/ui/Text";
-import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
 import { formatWait } from "@/engine/rotation/waitEstimates";
 import type { PlayerId } from "@/types/records";
@@ -31,7 +31,7 @@ export function WaitingRow({ position, waitMs, ...seatProps }: WaitingRowProps) 
         <Text
           variant="detail"
           isMuted
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+
           style={styles.wait}
         >
           {waitText}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { FontScaleLimit } from "@/components/ui/FontScaleLimit";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACING } from "@/constants/layout";
@@ -27,24 +28,26 @@ export function LockedPairs() {
       const pairName = formatTeamName(names, [lock.playerAId, lock.playerBId]);
       const isLocked = currentLocks.includes(lock);
       return (
-        <View key={lock.id} style={[styles.pair, { backgroundColor: violet.fill }]}>
-          <Icon name={isLocked ? "lock-closed" : "lock-open-outline"} color={violet.text} />
-          <Text variant="bodyStrong" tone="violet" style={styles.pairName}>
-            {pairName}
-          </Text>
-          <Button
-            label={isLocked ? "Unlock" : "Unlocked"}
-            aria-label={`Unlock ${pairName}`}
-            variant="text"
-            tone="violet"
-            isCompact
-            isDisabled={!isLocked}
-            onPress={() => {
-              setUnlockedIds([...unlockedIds, lock.id]);
-              runCommand({ type: "unlockPartners", playerId: lock.playerAId });
-            }}
-          />
-        </View>
+        <FontScaleLimit key={lock.id}>
+          <View style={[styles.pair, { backgroundColor: violet.fill }]}>
+            <Icon name={isLocked ? "lock-closed" : "lock-open-outline"} color={violet.text} />
+            <Text variant="bodyStrong" tone="violet" style={styles.pairName}>
+              {pairName}
+            </Text>
+            <Button
+              label={isLocked ? "Unlock" : "Unlocked"}
+              aria-label={`Unlock ${pairName}`}
+              variant="text"
+              tone="violet"
+              isCompact
+              isDisabled={!isLocked}
+              onPress={() => {
+                setUnlockedIds([...unlockedIds, lock.id]);
+                runCommand({ type: "unlockPartners", playerId: lock.playerAId });
+              }}
+            />
+          </View>
+        </FontScaleLimit>
       );
     });
 }

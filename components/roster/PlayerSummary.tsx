@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
+import { useIsLargeText } from "@/components/ui/FontScaleLimit";
 import { Text } from "@/components/ui/Text";
 import { MIN_TARGET_SIZE, SPACING } from "@/constants/layout";
 import type { PlayerProfile } from "@/types/records";
@@ -18,9 +19,10 @@ interface PlayerSummaryProps {
 
 /** The name wraps and is never clipped, because its end may be all that tells two players apart. */
 export function PlayerSummary({ name, profile, hasAvatar = true, children }: PlayerSummaryProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {hasAvatar && <Avatar name={name} />}
+      {hasAvatar && !isLargeText && <Avatar name={name} />}
       <View style={styles.text}>
         <Text variant="bodyStrong" style={styles.name}>
           {name}
