@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { Note } from "@/components/ui/Note";
@@ -65,9 +65,12 @@ export function BracketSetup() {
     [state, entrants, seedBy, players, plan],
   );
   const problem = getTeamCountProblem(teams.length, entrants);
-  const preview = problem
-    ? null
-    : deriveBracketProgress(state, createBracket("preview", format, teams));
+  const preview = useMemo(
+    () => (problem ? null : deriveBracketProgress(state, createBracket("preview", format, teams))),
+    [problem, state, format, teams],
+  );
+  // A choice is shown as selected at once, and a large draw follows in a background render.
+  const deferredPreview = useDeferredValue(preview);
 
   return (
     <Screen
@@ -123,7 +126,7 @@ export function BracketSetup() {
           </Text>
         )}
       </ContentColumn>
-      {preview && <BracketView progress={preview} isPreview />}
+      {deferredPreview && <BracketView progress={deferredPreview} isPreview />}
     </Screen>
   );
 }

@@ -82,7 +82,9 @@ const BoardView = memo(function BoardView({ state, onOpenSheet }: BoardViewProps
               plan={plan}
               waitingCount={waitingCount}
               onWaitingPress={
-                !hasQueuePanel && playerItems.length > 0 ? scrollToPlayers : undefined
+                !hasQueuePanel && playerItems.length > 0
+                  ? () => runWithCooldown(scrollToPlayers)
+                  : undefined
               }
               onCommands={onCommands}
             />

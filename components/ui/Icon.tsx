@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 
 import { useTheme } from "@/context/ThemeContext";
 
@@ -11,7 +12,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, color }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={color ?? colors.text} />;
-}
+});
