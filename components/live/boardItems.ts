@@ -1,5 +1,4 @@
 import chunk from "lodash/chunk";
-import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 
 import {
@@ -12,7 +11,7 @@ import { getQueueDigest } from "@/engine/rotation/queueDigest";
 import { estimateWaits, type WaitEstimate } from "@/engine/rotation/waitEstimates";
 import { isHoldWaiting } from "@/engine/session/courtHolds";
 import { getUsableCourts, getVisibleCourts } from "@/engine/session/courts";
-import { getAvailableIds, getMatchesOnCourt, getQueueCards } from "@/engine/session/queue";
+import { getAvailableIds, getMatchesByCourtId, getQueueCards } from "@/engine/session/queue";
 import type { Court, Match, MatchId, PlayerId, Timestamp } from "@/types/records";
 import type { Plan, SessionState } from "@/types/session";
 import { formatCount } from "@/utils/formatCount";
@@ -55,7 +54,7 @@ function describeLeavers(state: SessionState, match: Match): string | undefined 
 }
 
 export function getCourtItems(state: SessionState, plan: Plan, columnCount: number): BoardItem[] {
-  const matchesByCourt = keyBy(getMatchesOnCourt(state), "placement.courtId");
+  const matchesByCourt = getMatchesByCourtId(state);
   const usableCourts = getUsableCourts(state.courts, plan);
   const openCourts = usableCourts.filter(
     ({ id, status }) => status === "open" && !matchesByCourt[id],

@@ -7,16 +7,16 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
-import { getDisplayNames } from "@/engine/roster/displayNames";
 import { getCurrentLocks } from "@/engine/session/partnerLocks";
 import { useCommand } from "@/hooks/useCommand";
+import { usePlayerNames } from "@/hooks/usePlayerNames";
 import { useSessionSelector } from "@/hooks/useStore";
 import { formatTeamName } from "@/utils/playerNames";
 
 export function LockedPairs() {
   const { violet } = useTheme().tones;
   const runCommand = useCommand();
-  const names = useSessionSelector((state) => getDisplayNames(state.sessionPlayers));
+  const names = usePlayerNames();
   const partnerLocks = useSessionSelector((state) => state.partnerLocks);
   // An unlocked pair keeps its row, or a double tap would also unlock the pair that moved up.
   const [unlockedIds, setUnlockedIds] = useState<string[]>([]);
