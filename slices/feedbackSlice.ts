@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Callables } from "@/types/cloud";
 
-import { accountDeleted } from "./accountSlice";
+import { accountDeleted, signedOut } from "./accountSlice";
 
 export type Feedback = Callables["sendFeedback"]["request"];
 
@@ -35,7 +35,10 @@ export const feedbackSlice = createSlice({
       state.draft = `${payload.message}\n\n${state.draft}`.trim();
     },
   },
-  extraReducers: (builder) => builder.addCase(accountDeleted, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(accountDeleted, () => initialState)
+      .addCase(signedOut, (state) => ({ ...state, draft: "" })),
   selectors: {
     selectFeedbackDraft: (state) => state.draft,
     selectFeedbackOutbox: (state) => state.outbox,

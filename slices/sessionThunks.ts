@@ -11,7 +11,12 @@ import type { OwnerKey } from "@/types/workspace";
 import { deleteSessions } from "./archiveThunks";
 import { deviceIdAssigned } from "./deviceSlice";
 import { selectPlan } from "./planSlice";
-import { selectOwnerKey, selectSessionsToPrune, selectWorkspace } from "./workspaceSelectors";
+import {
+  selectEndedSessions,
+  selectOwnerKey,
+  selectSessionsToPrune,
+  selectWorkspace,
+} from "./workspaceSelectors";
 import { freeSessionStarted, sessionSaved } from "./workspaceSlice";
 
 const DEVICE_ID_LENGTH = 8;
@@ -80,8 +85,16 @@ export function endSession(sessionId: SessionId): AppThunk<Promise<void>> {
     const prunedIds = selectSessionsToPrune(getState())
       .map((summary) => summary.id)
       .filter((id) => id !== sessionId);
-    dispatch(runCommand(sessionId, { type: "endSession" }));
-    return dispatch(deleteSessions(selectOwnerKey(getState()), prunedIds)).catch(() => {
+    const ownerKey = selectOwnerKey(getState());
+    // The free plan shows the session that ended last, so this one must, even if the clock went back.
+    const earliestEnd = (selectEndedSessions(getState())[0]?.endedAt ?? 0) + 1;
+    dispatch(
+      updateSession(ownerKey, sessionId, (state, context) => {
+        const now = Math.max(context.now, earliestEnd);
+        return applyCommand(state, { type: "endSession" }, { ...context, now });
+      }),
+    );
+    return dispatch(deleteSessions(ownerKey, prunedIds)).catch(() => {
       // A session that could not be deleted stays hidden, and the next end prunes it again.
     });
   };

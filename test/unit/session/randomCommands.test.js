@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { getFinishedMatches, getUndoableMatch } from "@/engine/records/history";
 import { getPlayerIds, hasOpenSeats, isRotationCard } from "@/engine/records/match";
 import { matchSchema, sessionSchema } from "@/engine/records/recordSchemas";

@@ -95,6 +95,18 @@ describe("history on the free plan", () => {
     expect(getIds(device, selectEndedSessions)).toEqual([newerId, olderId]);
   });
 
+  test("the session that was ended last is shown, even if the clock went back", async () => {
+    const device = await createDevice("pro");
+    await playSession(device);
+    const restarted = await createTestDevice({
+      disk: device.disk,
+      plan: "free",
+      now: () => START_TIME,
+    });
+    const sessionId = await playSession(restarted);
+    expect(getIds(restarted, selectPastSessions)).toEqual([sessionId]);
+  });
+
   test("nothing is deleted while the plan is unknown", async () => {
     const device = await createDevice();
     await playSession(device);
