@@ -24,7 +24,7 @@ import { createExactPattern, findAbsence, foldText } from "./vocabulary";
 type CellReader = (role: ColumnRole) => string;
 
 const TOTAL_PATTERN =
-  /^(?:(?:grand |sub)?totals?|average|count|sum$)\b|^\d+ (?:players|rows|members)$/;
+  /^(?:(?:grand |sub|\d+ )?totals?|average|count|sum$)\b|^\d+ (?:players|rows|members)$/;
 const MISSING_NAME_PATTERN = /^(?:#.*|n\/a|null|none|tb[acd])$/i;
 const YES_PATTERN = createExactPattern("y, yes, true, x, 1");
 const MAX_GUEST_COUNT = 9;

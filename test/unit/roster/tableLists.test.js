@@ -9,6 +9,10 @@ test.each([
   ["quoted decimal commas", '"Name", "Skill", "Gender"\n"Ana Ruiz", "3,5", "F"\nBen Okafor,4,M'],
   ["another column order", "M/F\tRating\tPlayer\nw\t3.50\tAna Ruiz\nm\t4.00\tBen Okafor"],
   ["title rows", "Players,,\nJan 14, 2027\n,,\nName,Skill,Gender\nAna Ruiz,3.5,F\nBen Okafor,4,M"],
+  [
+    "a total across both name columns",
+    "Surname,First name,Skill,Sex\nRuiz,Ana,3.5,F\nOkafor,Ben,4,M\nTotal,2,,",
+  ],
   ["a footer", "Name,Skill,Sex\nAna Ruiz,3.5,F\nBen Okafor,4,M\nTotal,2,\nExported on Jan 14,,"],
   ["a repeated header", "Name,Skill,Sex\nAna Ruiz,3.5,F\n\nSex,Name,Skill\nM,Ben Okafor,4"],
   [
