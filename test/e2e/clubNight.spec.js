@@ -12,6 +12,7 @@ import {
   getSheet,
   openFinishSheet,
   openTab,
+  pressSheetButton,
   scrollToRow,
 } from "./support/courts";
 import { expect, getSpeech, test } from "./support/fixtures";
@@ -109,7 +110,7 @@ test("a club night with 34 players on 6 courts", async ({ page }) => {
     const [replacedName] = (await getCardLineup(page, "Up first")).split(" and ");
     await expectTaps(3, async () => {
       await choosePlayerAction(page, "Noor", "Swap");
-      await getButton(getSheet(page, "Swap Noor"), replacedName).click();
+      await pressSheetButton(page, "Swap Noor", replacedName);
     });
     await expect(getCard(page, "Up first")).toContainText("Noor");
   });
@@ -119,7 +120,7 @@ test("a club night with 34 players on 6 courts", async ({ page }) => {
     const [injuredName, ...otherNames] = await getCourtPlayers(page, 3);
     await expectTaps(3, async () => {
       await choosePlayerAction(page, injuredName, "Substitute");
-      await getButton(getSheet(page, `Substitute ${injuredName}`), "Noor").click();
+      await pressSheetButton(page, `Substitute ${injuredName}`, "Noor");
     });
     expect(await getCourtPlayers(page, 3)).toEqual(expect.arrayContaining(["Noor", ...otherNames]));
     await expect(getCard(page, "Court 3").getByTestId("live-score")).toHaveText(["1", "0"]);

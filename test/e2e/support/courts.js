@@ -4,6 +4,17 @@ export const getButton = (scope, name) => scope.getByRole("button", { name, exac
 
 export const getSheet = (page, name) => page.getByRole("dialog", { name, exact: true });
 
+/** A sheet mounts off screen. A press that begins before it slides in can end on another row. */
+async function waitForSheet(page, name) {
+  const sheet = getSheet(page, name);
+  await expect(getButton(sheet, "Close")).toBeInViewport();
+  return sheet;
+}
+
+export async function pressSheetButton(page, sheetName, buttonName) {
+  await getButton(await waitForSheet(page, sheetName), buttonName).click();
+}
+
 export const getUpgradeSheet = (page) => getSheet(page, "Upgrade to Pro");
 
 export const openTab = (page, name) => page.getByRole("tab", { name }).click();
@@ -52,7 +63,7 @@ export async function addPoint(page, courtNumber = 1, side = "A") {
 
 export async function openFinishSheet(page, courtNumber = 1) {
   await getButton(await findCourt(page, courtNumber), "Finish match").click();
-  return getSheet(page, "Finish match");
+  return waitForSheet(page, "Finish match");
 }
 
 /** Types both scores into the "Finish match" or "Correct score" sheet and presses Save. */
@@ -70,12 +81,12 @@ export async function finishMatch(page, courtNumber = 1, scoreA = 11, scoreB = 7
 
 export async function chooseCourtAction(page, courtNumber, action) {
   await getButton(await findCourt(page, courtNumber), `Court ${courtNumber} options`).click();
-  await getButton(getSheet(page, `Court ${courtNumber}`), action).click();
+  await pressSheetButton(page, `Court ${courtNumber}`, action);
 }
 
 export async function choosePlayerAction(page, name, action) {
   await (await scrollToRow(page, getButton(page, name).first())).click();
-  await getButton(getSheet(page, name), action).click();
+  await pressSheetButton(page, name, action);
 }
 
 export async function confirmDialog(page, action) {
