@@ -5,7 +5,7 @@ import type { CourtId, Match, Timestamp } from "@/types/records";
 import type { Plan, SessionState } from "@/types/session";
 
 import { getUsableCourts } from "./courts";
-import { getJustCalledMatches } from "./justCalledMatches";
+import { getJustCalledRefills } from "./justCalledMatches";
 import { getAvailableIds, getMatchesOnCourt } from "./queue";
 
 function repeatsPreviousFour({ pastMatches }: SessionState, match: Match): boolean {
@@ -39,9 +39,7 @@ export function getCourtsToHold(state: SessionState, plan: Plan, now: Timestamp)
   if (playingCourtIds.length < 2 || courts.some(({ status }) => status === "held")) return [];
   if (getAvailableIds(state).length > 0) return [];
 
-  const refills = getJustCalledMatches(state, now).filter(
-    ({ placement }) => placement.startedByMatchId !== null,
-  );
+  const refills = getJustCalledRefills(state, now);
   // Any court may finish first, so all are held; the second finish releases them.
   if (refills.length === 0) return playingCourtIds;
   // A hold takes a refill back, which helps only where the same four went on again.

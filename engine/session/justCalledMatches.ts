@@ -20,3 +20,13 @@ export function getJustCalledMatches(
       now - (match.placement.startedAt ?? now) <= MAX_MATCH_AGE_MS,
   );
 }
+
+/** The just-called matches that a finish put on court. A hold takes these back. */
+export function getJustCalledRefills(
+  state: Pick<SessionState, "liveMatches">,
+  now: Timestamp,
+): Match[] {
+  return getJustCalledMatches(state, now).filter(
+    ({ placement }) => placement.startedByMatchId !== null,
+  );
+}

@@ -63,6 +63,13 @@ export function getQueueCards<T extends BoardMatch>(source: QueueSource<T>): Que
   });
 }
 
+/** The queued matches whose players are all free, in queue order. */
+export function getUnblockedMatches<T extends BoardMatch>(source: QueueSource<T>): T[] {
+  return getQueueCards(source)
+    .filter((card) => card.slot !== "blocked")
+    .map((card) => card.match);
+}
+
 export function getUpFirstMatch<T extends BoardMatch>(source: QueueSource<T>): T | null {
   return getQueueCards(source).find((card) => card.slot === "upFirst")?.match ?? null;
 }

@@ -10,7 +10,7 @@ import type { SessionState } from "@/types/session";
 
 import { isCheckedIn } from "./attendance";
 import { getActivePartners } from "./partnerLocks";
-import { getAvailableIds, getMatchesOnCourt, getQueueCards } from "./queue";
+import { getAvailableIds, getMatchesOnCourt, getUnblockedMatches } from "./queue";
 
 function getAvailableIdsInQueueOrder(state: SessionState): PlayerId[] {
   return intersection(getQueueDigest(state).waitingIds, getAvailableIds(state));
@@ -22,8 +22,7 @@ export function getSubstituteCandidates(state: SessionState, match: Match): Play
 
 /** The players with whom a swap is allowed and changes a lineup: waiting ones first, in queue order. */
 export function getSwapCandidates(state: SessionState, playerId: PlayerId): PlayerId[] {
-  const cards = getQueueCards(state).filter(({ slot }) => slot !== "blocked");
-  const matches = [...cards.map(({ match }) => match), ...getMatchesOnCourt(state)];
+  const matches = [...getUnblockedMatches(state), ...getMatchesOnCourt(state)];
   const teams = matches
     .filter(({ fixture }) => fixture === null)
     .flatMap(({ teamA, teamB }) => [teamA, teamB]);

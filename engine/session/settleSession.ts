@@ -18,8 +18,8 @@ import {
   filterEmptyCourts,
   getAvailableIds,
   getMatchesOnCourt,
-  getQueueCards,
   getQueuedMatches,
+  getUnblockedMatches,
 } from "./queue";
 import { resolveConflicts } from "./resolveConflicts";
 import {
@@ -56,9 +56,7 @@ function releaseIdleHolds(state: SessionState, { stamp }: EngineContext): Sessio
 
 /** Starts returned and bracket matches, which go ahead of the rotation's cards. */
 function startPriorityMatches(state: SessionState, context: EngineContext): SessionState {
-  const matches = getQueueCards(state)
-    .filter(({ match, slot }) => slot !== "blocked" && !isRotationCard(match))
-    .map((card) => card.match);
+  const matches = getUnblockedMatches(state).filter((match) => !isRotationCard(match));
   return getOpenCourts(state, context).reduce((nextState, court, index) => {
     const match = matches[index];
     if (!match) return nextState;

@@ -11,7 +11,7 @@ import {
   getVisibleCourts,
   setCourtStatus,
 } from "../courts";
-import { getJustCalledMatches } from "../justCalledMatches";
+import { getJustCalledRefills } from "../justCalledMatches";
 import { discardMatches } from "../placement";
 import { getMatchesOnCourt } from "../queue";
 import type { CommandHandler } from "./handler.types";
@@ -70,8 +70,8 @@ export const holdCourt: CommandHandler<"holdCourt"> = (state, { courtId }, { now
   if (getMatchesOnCourt(state).every((match) => match.placement.courtId === courtId)) {
     throw new RuleError("notAllowed", "No other court is in play to mix with.");
   }
-  const refills = getJustCalledMatches(state, now).filter(
-    ({ placement }) => placement.courtId === courtId && placement.startedByMatchId !== null,
+  const refills = getJustCalledRefills(state, now).filter(
+    ({ placement }) => placement.courtId === courtId,
   );
   return setCourtStatus(discardMatches(state, refills, stamp), [court], "held", stamp);
 };

@@ -10,7 +10,7 @@ import { isCheckedIn } from "../attendance";
 import { buildMatch } from "../buildMatch";
 import { getActivePartners } from "../partnerLocks";
 import { discardMatches } from "../placement";
-import { getAvailableIds, getMatchesOnCourt, getQueueCards } from "../queue";
+import { getAvailableIds, getMatchesOnCourt, getUnblockedMatches } from "../queue";
 import { buildRotationMatch } from "../rotationCards";
 import { replaceBracketPlayer } from "./bracketCommands";
 import type { CommandHandler } from "./handler.types";
@@ -41,8 +41,7 @@ function replacePlayers(
 
 /** The match that the player is playing, or else the card on which they wait for a court. */
 function findCurrentMatch(state: SessionState, playerId: PlayerId): Match | undefined {
-  const cards = getQueueCards(state).filter((card) => card.slot !== "blocked");
-  return [...getMatchesOnCourt(state), ...cards.map((card) => card.match)].find((match) =>
+  return [...getMatchesOnCourt(state), ...getUnblockedMatches(state)].find((match) =>
     getPlayerIds(match).includes(playerId),
   );
 }
