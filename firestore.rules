@@ -161,7 +161,7 @@ service cloud.firestore {
       ];
       let otherFields = [
         'revision', 'status', 'updatedAt', 'syncedAt', 'waitingIds', 'typicalGameMs', 'upFirstId',
-        'upFirstTurns'
+        'upFirstTurns', 'liveMatchIds'
       ];
       return isValidRecord(session, id, fields, otherFields.concat(getLinkFields()))
         && isName(session.name, 60)
@@ -179,6 +179,7 @@ service cloud.firestore {
         && session.status == (session.endedAt == null ? 'active' : 'ended')
         && session.updatedAt is number
         && session.syncedAt == request.time
+        && isIdList(session.get('liveMatchIds', []), 5000)
         && isValidQueueDigest(session);
     }
 

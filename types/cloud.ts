@@ -46,7 +46,12 @@ export interface LinkFields {
 /** `sessions/{sessionId}`, written by every push. */
 export type SessionDocument = RevisedDocument<Session> &
   QueueDigest &
-  LinkFields & { status: "active" | "ended"; updatedAt: Timestamp };
+  LinkFields & {
+    status: "active" | "ended";
+    updatedAt: Timestamp;
+    /** The queued and on-court matches. Release 1.0.0 neither writes nor updates it. */
+    liveMatchIds?: MatchId[];
+  };
 
 /** `sessions/{sessionId}/sessionPlayers/{playerId}` */
 export type SessionPlayerDocument = RevisedDocument<SessionPlayer>;

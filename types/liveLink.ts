@@ -8,7 +8,7 @@ export interface LiveBoard extends QueueSource {
   courts: Record<CourtId, BoardCourt>;
 }
 
-/** `live` means that every listener is in sync with the server. `connecting` is the first attempt. */
+/** `live` means that the server is delivering changes. `connecting` is the first attempt. */
 export type ConnectionStatus = "connecting" | "live" | "reconnecting" | "offline";
 
 /** Why a link cannot be shown. None of these is retried on a timer. */

@@ -28,6 +28,7 @@ export async function createEmulatorSpectator(shareCode: string) {
   const events = new EventEmitter();
   let state = INITIAL_SPECTATOR_STATE;
   let readCount = 0;
+  const states: (typeof state)[] = [];
   const connection = createSpectatorConnection({
     shareCode,
     client: createSpectatorClient(createConnectionFromClient(firebaseClient)),
@@ -36,6 +37,7 @@ export async function createEmulatorSpectator(shareCode: string) {
         readCount += countDeliveredDocuments(state.board, nextState.board);
       }
       state = nextState;
+      states.push(nextState);
       events.emit("change");
     },
   });
@@ -52,9 +54,12 @@ export async function createEmulatorSpectator(shareCode: string) {
 
   connection.connect();
   await waitForBoard(() => true);
+  const joinStateCount = states.length;
 
   return {
     waitForBoard,
+    /** Each state that a screen would have rendered since the link became live. */
+    getUpdates: () => states.slice(joinStateCount),
     getReadCount: () => readCount,
     async stop(): Promise<void> {
       connection.suspend();

@@ -25,6 +25,7 @@ export function encodePush(state: SessionState, ownerId: string, now: Timestamp)
       ...getQueueDigest(state),
       status: getSessionStatus(state.session),
       updatedAt: now,
+      liveMatchIds: Object.keys(state.liveMatches),
     },
     sessionPlayers: records.sessionPlayers.map(encodeDocument),
     courts: records.courts.map(encodeDocument),

@@ -10,6 +10,7 @@ import {
   type QuerySnapshot,
   where,
 } from "firebase/firestore";
+import pick from "lodash/pick";
 import * as v from "valibot";
 
 import {
@@ -19,7 +20,7 @@ import {
   boardSessionSchema,
 } from "@/engine/link/boardSchemas";
 import type { LiveBoard } from "@/types/liveLink";
-import type { SessionId } from "@/types/records";
+import type { MatchId, SessionId } from "@/types/records";
 
 import type { BoardObserver } from "./spectatorClient.types";
 
@@ -27,6 +28,11 @@ export { signInWithCustomToken } from "firebase/auth";
 
 // Going offline raises no listener error. It only changes `metadata.fromCache`.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+/** No document ever leaves these listeners, so their `fromCache` does mean a lost connection. */
+const CONNECTION_KEYS = ["session", "sessionPlayers", "courts"] as const;
+
+const matchIdsSchema = v.optional(v.array(v.string()));
 
 /** Unchanged records keep their identity, so a score tap re-renders one court. */
 function applyChanges<T>(
@@ -50,6 +56,7 @@ export function attachBoardListeners(
 ): () => void {
   const parts: Partial<LiveBoard> = {};
   const cachedKeys = new Set<keyof LiveBoard>();
+  let liveMatchIds: MatchId[] | undefined;
 
   function detachListeners() {
     unsubscribers.forEach((unsubscribe) => unsubscribe());
@@ -78,11 +85,27 @@ export function attachBoardListeners(
     };
   }
 
+  function readSession(snapshot: DocumentSnapshot) {
+    // A cached snapshot can be empty although the document exists.
+    if (snapshot.metadata.fromCache) return undefined;
+    liveMatchIds = v.parse(matchIdsSchema, snapshot.get("liveMatchIds"));
+    return v.parse(boardSessionSchema, snapshot.data());
+  }
+
+  // When a match leaves the query, the SDK keeps it in the snapshot and sets `fromCache` for one more
+  // round trip, while it looks the match up. The session's `liveMatchIds` give the answer at once.
+  function getConfirmedMatches(): LiveBoard["liveMatches"] | undefined {
+    const matches = parts.liveMatches;
+    if (!matches || !cachedKeys.has("liveMatches")) return matches;
+    return liveMatchIds?.every((id) => id in matches) ? pick(matches, liveMatchIds) : undefined;
+  }
+
   // One push changes several collections. Publishing only when the listeners are in sync with each
   // other keeps a half-applied push off the screen.
   function publishBoard() {
-    const { session, sessionPlayers, courts, liveMatches } = parts;
-    if (cachedKeys.size > 0) {
+    const { session, sessionPlayers, courts } = parts;
+    const liveMatches = getConfirmedMatches();
+    if (CONNECTION_KEYS.some((key) => cachedKeys.has(key))) {
       observer.onDisconnect();
     } else if (session && sessionPlayers && courts && liveMatches) {
       observer.onBoard({ session, sessionPlayers, courts, liveMatches });
@@ -91,14 +114,7 @@ export function attachBoardListeners(
 
   const sessionRef = doc(firestore, "sessions", sessionId);
   const unsubscribers = [
-    onSnapshot(
-      sessionRef,
-      LISTEN_OPTIONS,
-      // A cached snapshot can be empty although the document exists.
-      createPartObserver("session", (snapshot: DocumentSnapshot) =>
-        snapshot.metadata.fromCache ? undefined : v.parse(boardSessionSchema, snapshot.data()),
-      ),
-    ),
+    onSnapshot(sessionRef, LISTEN_OPTIONS, createPartObserver("session", readSession)),
     onSnapshot(
       collection(sessionRef, "sessionPlayers"),
       LISTEN_OPTIONS,

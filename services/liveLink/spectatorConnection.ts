@@ -1,4 +1,5 @@
 import clamp from "lodash/clamp";
+import isEqual from "lodash/isEqual";
 
 import type { ConnectionStatus, LinkFailure, LiveBoard } from "@/types/liveLink";
 import type { NetworkState } from "@/types/network";
@@ -87,6 +88,8 @@ export function createSpectatorConnection(settings: ConnectionSettings): Spectat
   }
 
   function handleBoard(board: LiveBoard) {
+    // The listeners also deliver a board when only their metadata has changed.
+    if (state.status === "live" && isEqual(board, state.board)) return;
     // A retry that is pending while live belongs to a failed token renewal, and must still run.
     if (state.status !== "live") cancelRetry();
     updateState({ status: "live", board });
