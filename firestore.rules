@@ -32,9 +32,12 @@ service cloud.firestore {
         && isValidSession(request.resource.data, sessionId);
 
       match /sync/head {
-        // The first push reads the head before the head or its parent exists.
+        // A pull reads the head even if the head or its parent does not exist.
         allow get: if isMissingOrOwned();
-        allow create: if isPartOfPush() && isValidHead(request.resource.data);
+        // A push does not read the head, so only these two conditions refuse a stale one.
+        allow create: if isPartOfPush()
+          && isValidHead(request.resource.data)
+          && request.resource.data.revision == 1;
         allow update: if isPartOfPush()
           && isValidHead(request.resource.data)
           && request.resource.data.revision == resource.data.revision + 1;

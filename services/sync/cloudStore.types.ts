@@ -26,7 +26,10 @@ export interface CloudStore {
   readRevision(sessionId: SessionId): Promise<number>;
   /** The session document, and the records whose revision is above `cursor`. */
   readChanges(sessionId: SessionId, cursor: number): Promise<SessionChanges>;
-  /** Writes all of `push` if its revision follows the head's. Otherwise returns false. */
+  /**
+   * Writes all of `push`, or returns false if the cloud refuses it: either its revision does not
+   * follow the head's, or the account may no longer write the session.
+   */
   commitPush(push: SessionPush): Promise<boolean>;
   /** Reads the players and writes the result of `merge` in one transaction. */
   updatePlayers(

@@ -36,8 +36,8 @@ const CURSOR_OVERLAP_MS = 5_000;
 /** The SDK's own retries would sleep through a reconnect, so the caller retries instead. */
 const SINGLE_ATTEMPT = { maxAttempts: 1 };
 
-/** The errors of a transaction whose read was invalidated by another device's write. */
-const CONTENTION_CODES = ["aborted", "already-exists", "failed-precondition"];
+/** The rules deny a stale push, and one that races another device's may be aborted instead. */
+const REFUSAL_CODES = ["permission-denied", "aborted"];
 
 /** Clients never delete, so a document that leaves a query is not a change to merge. */
 function getChangedDocuments(snapshot: QuerySnapshot): DocumentData[] {
@@ -49,13 +49,11 @@ export function createFirestoreCloudStore(client: FirebaseClient, ownerId: strin
   const getSessionRef = (sessionId: SessionId) => doc(firestore, "sessions", sessionId);
   const getHeadRef = (sessionId: SessionId) => doc(getSessionRef(sessionId), "sync", "head");
 
-  async function writePush(transaction: Transaction, push: SessionPush): Promise<boolean> {
+  // The rules compare `revision` with the head's, so the transaction needs no round trip to read it.
+  function writePush(transaction: Transaction, push: SessionPush): void {
     const { id: sessionId, revision } = push.session;
-    const head = await transaction.get(getHeadRef(sessionId));
-    if ((head.get("revision") ?? 0) !== revision - 1) return false;
-
     const session = { ...push.session, syncedAt: serverTimestamp() };
-    transaction.set(head.ref, { ownerId, revision } satisfies HeadDocument);
+    transaction.set(getHeadRef(sessionId), { ownerId, revision } satisfies HeadDocument);
     // `mergeFields` keeps the server's link fields and, unlike `merge`, replaces nested maps whole.
     transaction.set(getSessionRef(sessionId), session, { mergeFields: Object.keys(session) });
     for (const name of SESSION_COLLECTIONS) {
@@ -63,7 +61,6 @@ export function createFirestoreCloudStore(client: FirebaseClient, ownerId: strin
         transaction.set(doc(getSessionRef(sessionId), name, document.id), document);
       }
     }
-    return true;
   }
 
   return {
@@ -87,10 +84,12 @@ export function createFirestoreCloudStore(client: FirebaseClient, ownerId: strin
 
     async commitPush(push) {
       try {
-        const writeDocuments = (transaction: Transaction) => writePush(transaction, push);
-        return await runTransaction(firestore, writeDocuments, SINGLE_ATTEMPT);
+        // Unlike a batch, a transaction fails while offline instead of being sent later.
+        const writeDocuments = async (transaction: Transaction) => writePush(transaction, push);
+        await runTransaction(firestore, writeDocuments, SINGLE_ATTEMPT);
+        return true;
       } catch (error) {
-        if (CONTENTION_CODES.includes(getErrorCode(error))) return false;
+        if (REFUSAL_CODES.includes(getErrorCode(error))) return false;
         throw error;
       }
     },

@@ -21,14 +21,17 @@ function reconnectOnTimeout<T>(cloud: CloudStore, read: Promise<T>, timeoutMs: n
   return read.finally(() => clearTimeout(timer));
 }
 
-/** The head is read before the records, so the cursor never passes a record that was not seen. */
-async function pullSession({ local, cloud }: SyncContext, sessionId: SessionId): Promise<void> {
+/**
+ * Returns false if the head's revision equals the cursor. The head is read before the records, so
+ * the cursor never passes a record that was not seen.
+ */
+async function pullSession({ local, cloud }: SyncContext, sessionId: SessionId): Promise<boolean> {
   const { cursor } = local.getCloudState(sessionId);
   const revision = await reconnectOnTimeout(cloud, cloud.readRevision(sessionId), HEAD_TIMEOUT_MS);
-  if (revision === cursor) return;
+  if (revision === cursor) return false;
   if (revision < cursor) {
     local.updateSession(sessionId, markSessionUnsent);
-    return;
+    return true;
   }
 
   const read = cloud.readChanges(sessionId, cursor);
@@ -36,9 +39,10 @@ async function pullSession({ local, cloud }: SyncContext, sessionId: SessionId):
   const [newListing] = cursor === 0 ? decodeSessionListings([changes.session]) : [];
   const state = local.getSession(sessionId) ?? (newListing && createEmptySessionState(newListing));
   if (state) local.mergeSession(state, decodeSessionChanges(changes), { cursor: revision });
+  return true;
 }
 
-/** Returns false if another device has pushed since this one last pulled. */
+/** Returns false if the cloud refused the push. */
 async function pushSession(context: SyncContext, sessionId: SessionId): Promise<boolean> {
   const { local, cloud } = context;
   const state = local.getSession(sessionId);
@@ -64,9 +68,11 @@ export function syncSession(
 ): Promise<void> {
   const pushContext = { ...context, onRepair: once(context.onRepair) };
   return context.local.runWithSession(sessionId, async () => {
+    if (isStale) await pullSession(context, sessionId);
     for (let attempt = 1; attempt <= MAX_PUSH_ATTEMPTS; attempt += 1) {
-      if (isStale || attempt > 1) await pullSession(context, sessionId);
       if (await pushSession(pushContext, sessionId)) return;
+      const wasStale = await pullSession(context, sessionId);
+      if (!wasStale) throw new Error(`Push of session ${sessionId} was refused but is not stale`);
     }
     throw new Error(`Push of session ${sessionId} was stale ${MAX_PUSH_ATTEMPTS} times`);
   });

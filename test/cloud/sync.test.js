@@ -15,6 +15,7 @@ import { parseProfile } from "@/test/support/session";
 import { createRandomCommand } from "@/test/support/sessionCommands";
 import { createTestDevice } from "@/test/support/store";
 import { firestore, readDocument } from "./support/callables";
+import { buildDocuments } from "./support/documents";
 
 const devices = [];
 
@@ -72,6 +73,39 @@ test("two devices that push at the same moment both keep their result", async ()
   expect(pair[1].getSession(sessionId).pastMatches.map((match) => match.result)).toEqual(
     pair[0].getSession(sessionId).pastMatches.map((match) => match.result),
   );
+});
+
+test("of two simultaneous pushes with the same revision, exactly one is committed", async () => {
+  const account = await createAccount("pro");
+  const clouds = [await connectDevice(account), await connectDevice(account)].map(({ client }) =>
+    createFirestoreCloudStore(client, account.uid),
+  );
+  const { session } = buildDocuments(account.uid);
+  const records = { sessionPlayers: [], courts: [], partnerLocks: [], matches: [] };
+
+  const commitCounts = [];
+  for (const revision of range(1, 11)) {
+    const push = { ...records, session: { ...session, revision } };
+    const outcomes = await Promise.all(clouds.map((cloud) => cloud.commitPush(push)));
+    commitCounts.push(outcomes.filter(Boolean).length);
+  }
+
+  expect(commitCounts).toEqual(Array(10).fill(1));
+});
+
+test("the next push after the cloud copy is deleted sends the whole session again", async () => {
+  const account = await createAccount("pro");
+  const phone = await connectDevice(account);
+  const sessionId = phone.startSession();
+  await phone.waitUntilSynced();
+
+  await firestore.recursiveDelete(firestore.doc(`sessions/${sessionId}`));
+  phone.finishMatch(sessionId);
+  await phone.waitUntilSynced();
+  const tablet = await connectDevice(account);
+  await tablet.waitUntilSynced();
+
+  expect(tablet.getSession(sessionId)).toEqual(phone.getSession(sessionId));
 });
 
 test("simultaneous edits of one saved player merge per field", async () => {

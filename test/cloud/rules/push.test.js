@@ -96,6 +96,11 @@ describe("revisions", () => {
     await assertFails(writeDocuments(owner.firestore, buildPush(owner, revision)));
   });
 
+  test("a push with revision 2 is denied when there is no head", async () => {
+    const owner = await createOrganizer("pro");
+    await assertFails(writeDocuments(owner.firestore, buildPush(owner, 2)));
+  });
+
   test("a child must carry its session's revision", async () => {
     const { firestore, documents, paths } = await seedOrganizer("pro");
     await assertFails(

@@ -3,6 +3,7 @@ import { getFinishedMatches } from "@/engine/records/history";
 import { HISTORY_BATCH_SIZE } from "@/engine/sync/preparePush";
 import { SCORE_PUSH_DELAY_MS } from "@/services/sync/changeTracker";
 import { selectHasUnsentChanges } from "@/slices/syncSelectors";
+import { selectSyncStatus } from "@/slices/syncSlice";
 import { createSyncNetwork } from "@/test/support/syncNetwork";
 
 let network, cloud, ana, ben, sessionId;
@@ -108,6 +109,16 @@ describe("pushing", () => {
     }
 
     expect(attemptCounts).toEqual([2, 2, 3, 3, 3, 3, 4]);
+  });
+
+  test("a push that is refused while the head is current waits for the backoff", async () => {
+    const commitPush = jest.spyOn(cloud, "commitPush").mockReturnValue(false);
+
+    ana.finishMatch(sessionId);
+    await network.deliverAll();
+
+    expect(commitPush).toHaveBeenCalledTimes(1);
+    expect(selectSyncStatus(ana.store.getState())).toBe("paused");
   });
 
   test("a long offline night is pushed in batches, however many attempts have failed", async () => {
