@@ -2,6 +2,9 @@ rules_version = '2';
 
 // Anything that is not allowed below is denied: every delete, and all access to shareCodes,
 // watches, purchases, feedback and rateLimits. docs/security.md has the full table.
+//
+// A push is checked as `access ? validation : false`. The emulator evaluates a rule up to three times
+// while it resolves lookups, and with `&&` it would repeat the validation each time.
 service cloud.firestore {
   match /databases/{database}/documents {
 
@@ -22,14 +25,14 @@ service cloud.firestore {
     match /sessions/{sessionId} {
       allow get: if isMissingOrOwned() || isSpectatorOf(resource.data);
       allow list: if isOwnerOf(resource.data) && isPro();
-      allow create: if isOwnerOf(request.resource.data)
-        && isPro()
-        && !request.resource.data.keys().hasAny(getLinkFields())
-        && isValidSession(request.resource.data, sessionId);
-      allow update: if canPushTo(resource.data)
-        && isOwnerOf(request.resource.data)
-        && !request.resource.data.diff(resource.data).affectedKeys().hasAny(getLinkFields())
-        && isValidSession(request.resource.data, sessionId);
+      allow create: if isOwnerOf(request.resource.data) && isPro()
+        ? !request.resource.data.keys().hasAny(getLinkFields())
+          && isValidSession(request.resource.data, sessionId)
+        : false;
+      allow update: if canPushTo(resource.data) && isOwnerOf(request.resource.data)
+        ? !request.resource.data.diff(resource.data).affectedKeys().hasAny(getLinkFields())
+          && isValidSession(request.resource.data, sessionId)
+        : false;
 
       match /sync/head {
         // A pull reads the head even if the head or its parent does not exist.
@@ -46,25 +49,31 @@ service cloud.firestore {
       match /sessionPlayers/{playerId} {
         allow read: if isOwnerOf(getSession()) || isSpectatorOf(getSession());
         allow create, update: if isPartOfPush()
-          && isValidSessionPlayer(request.resource.data, playerId);
+          ? isValidSessionPlayer(request.resource.data, playerId)
+          : false;
       }
 
       match /courts/{courtId} {
         allow read: if isOwnerOf(getSession()) || isSpectatorOf(getSession());
-        allow create, update: if isPartOfPush() && isValidCourt(request.resource.data, courtId);
+        allow create, update: if isPartOfPush()
+          ? isValidCourt(request.resource.data, courtId)
+          : false;
       }
 
       match /matches/{matchId} {
         // Sharing the match history is a paid feature, so spectators get only unfinished matches.
         allow read: if isOwnerOf(getSession())
           || (isSpectatorOf(getSession()) && resource.data.status in ['queued', 'onCourt']);
-        allow create, update: if isPartOfPush() && isValidMatch(request.resource.data, matchId);
+        allow create, update: if isPartOfPush()
+          ? isValidMatch(request.resource.data, matchId)
+          : false;
       }
 
       match /partnerLocks/{lockId} {
         allow read: if isOwnerOf(getSession());
         allow create, update: if isPartOfPush()
-          && isValidPartnerLock(request.resource.data, lockId);
+          ? isValidPartnerLock(request.resource.data, lockId)
+          : false;
       }
 
       function getSession() {
