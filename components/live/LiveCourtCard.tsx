@@ -7,6 +7,7 @@ import { CourtCard } from "@/components/court/CourtCard";
 import { CardAction } from "@/components/match/CardAction";
 import { getPlayerIds } from "@/engine/records/match";
 import { getDisplayNames } from "@/engine/roster/displayNames";
+import { hasSameEdits } from "@/engine/sync/compareSessions";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useSessionSelector } from "@/hooks/useStore";
 import { upgradeOpened } from "@/slices/upgradeSlice";
@@ -29,7 +30,10 @@ export const LiveCourtCard = memo(function LiveCourtCard({
   onOpenSheet,
   onCommands,
 }: LiveCourtCardProps) {
-  const match = useSessionSelector((state) => (matchId ? state.liveMatches[matchId] : undefined));
+  const match = useSessionSelector(
+    (state) => (matchId ? state.liveMatches[matchId] : undefined),
+    hasSameEdits,
+  );
   // Only this match's names, so that a new player does not re-render every court.
   const names = useSessionSelector(
     (state) => pick(getDisplayNames(state.sessionPlayers), match ? getPlayerIds(match) : []),

@@ -36,7 +36,9 @@ export function mergeRecord<T extends SyncedRecord>(
     local.syncState !== "clean" && fields.some((field) => compareField(local, remote, field) > 0);
   const syncState = hasUnsentEdits ? "dirty" : "clean";
 
-  if (remoteFields.length === 0 && syncState === local.syncState) return local;
+  if (remoteFields.length === 0) {
+    return syncState === local.syncState ? local : { ...local, syncState };
+  }
   return {
     ...local,
     ...pick(remote, remoteFields),

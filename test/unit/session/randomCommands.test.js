@@ -9,6 +9,7 @@ import { getActivePartners } from "@/engine/session/partnerLocks";
 import { getAvailableIds, getPlayerIdsOnCourt, getQueuedMatches } from "@/engine/session/queue";
 import { MODES } from "@/engine/session/settings";
 import { getOpenCourts, settleSession } from "@/engine/session/settleSession";
+import { hasSameLineups } from "@/engine/sync/compareSessions";
 import * as v from "valibot";
 import { createSessionDriver, describeBoard, getSortedPlayerIds } from "../../support/session";
 import { createRandomCommand } from "../../support/sessionCommands";
@@ -119,5 +120,12 @@ test("undo right after a finish restores the courts and both cards", () => {
     driver.runCommand("undoMatch", { matchId: getUndoableMatch(finishedState.pastMatches).id });
     expect(describeBoard(driver.state)).toEqual(describeBoard(before));
     driver.state = finishedState;
+  });
+});
+
+test("every command but a score tap that changes the session also changes its lineups", () => {
+  forEachRandomStep(({ driver, before, type }) => {
+    if (type === "adjustScore" || !hasSameLineups(before, driver.state)) return;
+    expect(driver.state).toEqual(before);
   });
 });

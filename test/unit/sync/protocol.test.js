@@ -1,5 +1,6 @@
 import { findCourtMatch } from "@/dev/sessionFixtures";
 import { getFinishedMatches } from "@/engine/records/history";
+import { hasSameLineups } from "@/engine/sync/compareSessions";
 import { HISTORY_BATCH_SIZE } from "@/engine/sync/preparePush";
 import { SCORE_PUSH_DELAY_MS } from "@/services/sync/changeTracker";
 import { selectHasUnsentChanges } from "@/slices/syncSelectors";
@@ -109,6 +110,27 @@ describe("pushing", () => {
     }
 
     expect(attemptCounts).toEqual([2, 2, 3, 3, 3, 3, 4]);
+  });
+
+  test("a push leaves the lineups of the device that sent it unchanged", async () => {
+    ana.finishMatch(sessionId);
+    const unsentState = ana.getSession(sessionId);
+
+    await network.deliverAll();
+
+    expect(ana.getSession(sessionId)).not.toBe(unsentState);
+    expect(hasSameLineups(unsentState, ana.getSession(sessionId))).toBe(true);
+  });
+
+  test("a corrected result from another device changes the lineups", async () => {
+    const matchId = ana.finishMatch(sessionId);
+    await network.deliverAll();
+    const uncorrectedState = ben.getSession(sessionId);
+
+    ana.runCommand(sessionId, "correctScore", { matchId, score: { scoreA: 11, scoreB: 1 } });
+    await network.deliverAll();
+
+    expect(hasSameLineups(uncorrectedState, ben.getSession(sessionId))).toBe(false);
   });
 
   test("a push that is refused while the head is current waits for the backoff", async () => {
