@@ -9,7 +9,6 @@ import {
   type QueueEntry,
 } from "@/components/queue/queueEntries";
 import { QueueMatchCard } from "@/components/queue/QueueMatchCard";
-import { WaitingRow } from "@/components/queue/WaitingRow";
 import { SPACING } from "@/constants/layout";
 import { getDisplayNames } from "@/engine/roster/displayNames";
 import type { WaitEstimate } from "@/engine/rotation/waitEstimates";
@@ -19,10 +18,10 @@ import type { BoardCourt } from "@/types/board";
 import type { LiveBoard } from "@/types/liveLink";
 
 import { CardGrid } from "./CardGrid";
+import { WaitingList } from "./WaitingList";
 
 // Every score tap delivers a new board, in which only one match has changed.
 const MemoizedCourtCard = memo(CourtCard);
-const MemoizedWaitingRow = memo(WaitingRow);
 
 interface SpectatorBoardProps extends Omit<PlayerListProps, "names"> {
   board: LiveBoard;
@@ -66,11 +65,7 @@ export function SpectatorBoard({
       <CardGrid title="Also in the queue">
         {getRemainingEntries(cards, frontEntries).map(renderEntry)}
       </CardGrid>
-      <CardGrid title="Waiting list">
-        {estimates.map((estimate) => (
-          <MemoizedWaitingRow key={estimate.position} {...estimate} {...playerProps} />
-        ))}
-      </CardGrid>
+      <WaitingList estimates={estimates} {...playerProps} />
     </ScrollView>
   );
 }
