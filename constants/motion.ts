@@ -4,3 +4,5 @@ import { Platform } from "react-native";
 export const HAS_NATIVE_DRIVER = Platform.OS !== "web";
 
 export const TRANSITION_MS = 220;
+
+export const PULSE = { minOpacity: 0.5, halfPeriodMs: 800 };

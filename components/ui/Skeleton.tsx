@@ -1,8 +1,9 @@
-import { Animated, type DimensionValue } from "react-native";
+import type { DimensionValue } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/ThemeContext";
-import { usePulse } from "@/hooks/usePulse";
+
+import { PulsingView } from "./PulsingView";
 
 interface SkeletonProps {
   height: number;
@@ -13,12 +14,11 @@ interface SkeletonProps {
 /** A placeholder block for content that waits on the network. */
 export function Skeleton({ height, width = "100%", radius = RADIUS.small }: SkeletonProps) {
   const { colors } = useTheme();
-  const opacity = usePulse();
 
   return (
-    <Animated.View
+    <PulsingView
       aria-hidden
-      style={{ width, height, opacity, borderRadius: radius, backgroundColor: colors.skeleton }}
+      style={{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }}
     />
   );
 }

@@ -1,11 +1,11 @@
-import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
 import { useTheme } from "@/context/ThemeContext";
-import { usePulse } from "@/hooks/usePulse";
 
 import { Icon, type IconName } from "./Icon";
+import { PulsingView } from "./PulsingView";
 import { Text } from "./Text";
 
 interface StatusPillProps {
@@ -17,17 +17,12 @@ interface StatusPillProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function LiveDot({ color }: { color: string }) {
-  const opacity = usePulse();
-  return <Animated.View style={[styles.dot, { backgroundColor: color, opacity }]} />;
-}
-
 export function StatusPill({ label, tone = "neutral", icon, isLive, style }: StatusPillProps) {
   const { fill, text } = useTheme().tones[tone];
 
   return (
     <View style={[styles.pill, { backgroundColor: fill }, style]}>
-      {isLive && <LiveDot color={text} />}
+      {isLive && <PulsingView style={[styles.dot, { backgroundColor: text }]} />}
       {icon && <Icon name={icon} size={13} color={text} />}
       <Text variant="caption" color={text} style={styles.label}>
         {label}

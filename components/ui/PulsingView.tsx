@@ -1,15 +1,12 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { Animated } from "react-native";
+import { Animated, type ViewProps } from "react-native";
 
-import { HAS_NATIVE_DRIVER } from "@/constants/motion";
+import { PULSE } from "@/constants/motion";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
 
-import { useReducedMotion } from "./useReducedMotion";
-
-const HALF_PERIOD_MS = 800;
-
-/** An opacity that loops between 1 and 0.5. It stays at 1 out of focus and under reduced motion. */
-export function usePulse(): Animated.Value {
+/** Fades out and in, in a loop. It stays opaque out of focus and under reduced motion. */
+export function PulsingView({ style, ...viewProps }: ViewProps) {
   const [opacity] = useState(() => new Animated.Value(1));
   const isMotionReduced = useReducedMotion();
 
@@ -19,11 +16,11 @@ export function usePulse(): Animated.Value {
       const fadeTo = (toValue: number) =>
         Animated.timing(opacity, {
           toValue,
-          duration: HALF_PERIOD_MS,
+          duration: PULSE.halfPeriodMs,
           isInteraction: false,
-          useNativeDriver: HAS_NATIVE_DRIVER,
+          useNativeDriver: true,
         });
-      const loop = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
+      const loop = Animated.loop(Animated.sequence([fadeTo(PULSE.minOpacity), fadeTo(1)]));
       loop.start();
       return () => {
         loop.stop();
@@ -32,5 +29,5 @@ export function usePulse(): Animated.Value {
     }, [isMotionReduced, opacity]),
   );
 
-  return opacity;
+  return <Animated.View {...viewProps} style={[style, { opacity }]} />;
 }
