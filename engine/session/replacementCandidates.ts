@@ -2,15 +2,13 @@ import difference from "lodash/difference";
 import intersection from "lodash/intersection";
 import union from "lodash/union";
 
-import { getBracketPlayerIds } from "@/engine/bracket/progress";
 import { getPlayerIds } from "@/engine/records/match";
 import { getQueueDigest } from "@/engine/rotation/queueDigest";
 import type { Match, PlayerId } from "@/types/records";
 import type { SessionState } from "@/types/session";
 
-import { isCheckedIn } from "./attendance";
-import { getActivePartners } from "./partnerLocks";
-import { getAvailableIds, getMatchesOnCourt, getUnblockedMatches } from "./queue";
+import { getAvailableIds } from "./queue";
+import { createSwapObstacleFinder, getCurrentMatches } from "./swapObstacles";
 
 function getAvailableIdsInQueueOrder(state: SessionState): PlayerId[] {
   return intersection(getQueueDigest(state).waitingIds, getAvailableIds(state));
@@ -22,15 +20,11 @@ export function getSubstituteCandidates(state: SessionState, match: Match): Play
 
 /** The players with whom a swap is allowed and changes a lineup: waiting ones first, in queue order. */
 export function getSwapCandidates(state: SessionState, playerId: PlayerId): PlayerId[] {
-  const matches = [...getUnblockedMatches(state), ...getMatchesOnCourt(state)];
-  const teams = matches
-    .filter(({ fixture }) => fixture === null)
-    .flatMap(({ teamA, teamB }) => [teamA, teamB]);
-  const swappableIds = difference(
-    union(getAvailableIdsInQueueOrder(state), teams.flat()),
-    getBracketPlayerIds(state),
-    [...getActivePartners(state).keys()],
-  ).filter((id) => isCheckedIn(state, id));
+  const teams = getCurrentMatches(state).flatMap(({ teamA, teamB }) => [teamA, teamB]);
+  const findObstacle = createSwapObstacleFinder(state);
+  const swappableIds = union(getAvailableIdsInQueueOrder(state), teams.flat()).filter(
+    (id) => findObstacle(id) === null,
+  );
   if (!swappableIds.includes(playerId)) return [];
 
   const ownTeam = teams.find((team) => team.includes(playerId));

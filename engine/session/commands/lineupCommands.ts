@@ -1,6 +1,5 @@
 import compact from "lodash/compact";
 import uniq from "lodash/uniq";
-import { getBracketPlayerIds } from "@/engine/bracket/progress";
 import { getChainId, getPlayerIds, isRotationCard } from "@/engine/records/match";
 import { putMatches } from "@/engine/records/putMatches";
 import { RuleError } from "@/engine/RuleError";
@@ -10,12 +9,21 @@ import { isCheckedIn } from "../attendance";
 import { buildMatch } from "../buildMatch";
 import { getActivePartners } from "../partnerLocks";
 import { discardMatches } from "../placement";
-import { getAvailableIds, getMatchesOnCourt, getUnblockedMatches } from "../queue";
+import { getAvailableIds } from "../queue";
 import { buildRotationMatch } from "../rotationCards";
+import { createSwapObstacleFinder, getCurrentMatches, type SwapObstacle } from "../swapObstacles";
 import { replaceBracketPlayer } from "./bracketCommands";
 import type { CommandHandler } from "./handler.types";
 import { requireLiveMatch, requireSessionPlayer } from "./lookups";
 import { setAttendance } from "./rosterCommands";
+
+/** Each follows the player's name. */
+const OBSTACLE_MESSAGES: Record<SwapObstacle, string> = {
+  notCheckedIn: "isn't checked in.",
+  inBracket: "is in the bracket. Use a substitute instead.",
+  reserved: "is waiting to finish another match.",
+  locked: "is locked with a partner. Unlock them first.",
+};
 
 /** Teams never change, so the match is replaced by one with the same placement and live score. */
 function replacePlayers(
@@ -39,31 +47,21 @@ function replacePlayers(
   return putMatches(nextState, [replacement]);
 }
 
-/** The match that the player is playing, or else the card on which they wait for a court. */
 function findCurrentMatch(state: SessionState, playerId: PlayerId): Match | undefined {
-  return [...getMatchesOnCourt(state), ...getUnblockedMatches(state)].find((match) =>
-    getPlayerIds(match).includes(playerId),
-  );
+  return getCurrentMatches(state).find((match) => getPlayerIds(match).includes(playerId));
 }
 
 function assertUnlocked(state: SessionState, playerId: PlayerId): void {
   if (getActivePartners(state).has(playerId)) {
     const { name } = requireSessionPlayer(state, playerId);
-    throw new RuleError("notAllowed", `${name} is locked with a partner. Unlock them first.`);
+    throw new RuleError("notAllowed", `${name} ${OBSTACLE_MESSAGES.locked}`);
   }
 }
 
 function assertSwappable(state: SessionState, playerId: PlayerId): void {
   const { name } = requireSessionPlayer(state, playerId);
-  const match = findCurrentMatch(state, playerId);
-  if (!isCheckedIn(state, playerId)) throw new RuleError("notAllowed", `${name} isn't checked in.`);
-  if (match?.fixture || getBracketPlayerIds(state).includes(playerId)) {
-    throw new RuleError("notAllowed", `${name} is in the bracket. Use a substitute instead.`);
-  }
-  if (!match && !getAvailableIds(state).includes(playerId)) {
-    throw new RuleError("notAllowed", `${name} is waiting to finish another match.`);
-  }
-  assertUnlocked(state, playerId);
+  const obstacle = createSwapObstacleFinder(state)(playerId);
+  if (obstacle) throw new RuleError("notAllowed", `${name} ${OBSTACLE_MESSAGES[obstacle]}`);
 }
 
 export const swapPlayers: CommandHandler<"swapPlayers"> = (state, { playerIds }, { stamp }) => {
