@@ -1,4 +1,5 @@
 import type { FirebaseConnection } from "@/lib/firebase/types";
+import { deleteExportFiles } from "@/services/export/shareFile";
 import { accountDeleted, signedOut, type AccountUser } from "@/slices/accountSlice";
 import { deleteAllData, deleteWorkspace } from "@/slices/archiveThunks";
 import { storeEntitlementReceived } from "@/slices/planSlice";
@@ -26,6 +27,7 @@ export function deleteAccount(
     await accountClient.deleteAccount({ email, password });
     dispatch(accountDeleted());
     await Promise.all([accountClient.signOut(), dispatch(deleteWorkspace(uid))]);
+    deleteExportFiles();
   };
 }
 
@@ -37,5 +39,6 @@ export function deleteDeviceData(firebase: FirebaseConnection | null): AppThunk<
     await dispatch(deleteAllData());
     // The subscription belongs to the store account, so it outlives the app's data.
     if (plan.storeEntitlement) dispatch(storeEntitlementReceived(plan.storeEntitlement));
+    deleteExportFiles();
   };
 }

@@ -21,3 +21,6 @@ export async function shareTextFile({ baseName, extension, text }: ExportFile): 
 export async function sharePngFile(baseName: string, base64: string): Promise<void> {
   downloadUrl(`data:${FILE_TYPES.png.mimeType};base64,${base64}`, `${baseName}.png`);
 }
+
+/** A browser's downloads belong to the user, and the app keeps no copy of them. */
+export function deleteExportFiles(): void {}

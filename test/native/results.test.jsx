@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import { ResultsList } from "@/components/stats/ResultsList";
@@ -7,15 +8,6 @@ import { deviceDependencies } from "@/services/storage/deviceDependencies";
 import { createTestDevice } from "@/test/support/store";
 import { pressButton, pressControl, pressTab, renderApp } from "./renderApp";
 
-const mockWriteFile = jest.fn();
-
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache" },
-  File: function File(...segments) {
-    this.uri = segments.join("/");
-    this.write = (...writeArguments) => mockWriteFile(this.uri, ...writeArguments);
-  },
-}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("react-native-view-shot", () => ({ captureRef: async () => "aW1hZ2U=" }));
 // Renders the real component and records each render.
@@ -38,6 +30,8 @@ async function renderWithResult(getPath) {
   await renderApp({ path: getPath(sessionId), plan: "pro", isRelaunch: true });
 }
 
+const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
+
 beforeEach(() => jest.clearAllMocks());
 
 describe("the summary", () => {
@@ -56,8 +50,9 @@ describe("the summary", () => {
 
   test("writes the CSV file with its byte order mark and shares it", async () => {
     await pressButton("Export CSV");
-    const [uri, bytes] = mockWriteFile.mock.lastCall;
-    expect(uri).toMatch(/^file:\/\/\/cache\/fairfour-.*-thursday-night\.csv$/);
+    const { uri } = getSharedFile();
+    const bytes = await getSharedFile().bytes();
+    expect(uri).toMatch(/\/cache\/exports\/fairfour-.*-thursday-night\.csv$/);
     expect(Buffer.from(bytes).toString()).toMatch(/^\uFEFFSession,.*,11,7,A\r\n$/s);
     expect(shareAsync).toHaveBeenCalledWith(uri, {
       mimeType: "text/csv",
@@ -73,7 +68,7 @@ describe("the summary", () => {
   });
 
   test("reports an export that cannot be written", async () => {
-    mockWriteFile.mockImplementationOnce(() => {
+    jest.spyOn(File.prototype, "write").mockImplementationOnce(() => {
       throw new Error("No space left on device");
     });
     await pressButton("Export JSON");
@@ -94,7 +89,7 @@ describe("the summary", () => {
     await pressButton("Share");
     await pressButton("Share image");
     const pngUri = expect.stringMatching(/\.png$/);
-    expect(mockWriteFile).toHaveBeenCalledWith(pngUri, "aW1hZ2U=", { encoding: "base64" });
+    expect(await getSharedFile().base64()).toBe("aW1hZ2U=");
     expect(shareAsync).toHaveBeenCalledWith(pngUri, { mimeType: "image/png", UTI: "public.png" });
   });
 });

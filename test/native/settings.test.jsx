@@ -1,10 +1,16 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
 import * as Haptics from "expo-haptics";
 import * as Linking from "expo-linking";
+import { shareAsync } from "expo-sharing";
 import * as Speech from "expo-speech";
 import { Appearance, Platform } from "react-native";
 
+import { shareTextFile } from "@/services/export/shareFile";
+
 import { pressButton, pressControl, renderApp } from "./renderApp";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const openSettings = (options) => renderApp({ path: "settings", ...options });
 
@@ -121,4 +127,17 @@ test("Settings offers exact alarms on Android 14, and never on iOS", async () =>
   await screen.findByText("Pro plan");
   expect(screen.queryByText("On-time alerts") !== null).toBe(Platform.OS === "android");
   versionSpy.mockRestore();
+});
+
+test("deleting all data deletes the files that were exported", async () => {
+  await shareTextFile({ baseName: "results", extension: "csv", text: "Ana,11" });
+  const exportFile = new File(shareAsync.mock.lastCall[0]);
+  await openSettings();
+  expect(exportFile.exists).toBe(true);
+
+  await pressButton("Delete all data on this device");
+  await pressButton("Delete all data");
+
+  await screen.findByText("All data deleted");
+  expect(exportFile.exists).toBe(false);
 });
