@@ -4,9 +4,9 @@ import { UP_FIRST_POSITION } from "@/engine/session/rotationCards";
 import type { SyncedRecord } from "@/types/records";
 import type { SessionState } from "@/types/session";
 
-const LINEUP_COLLECTIONS = ["sessionPlayers", "courts", "partnerLocks", "pastMatches"] as const;
+import type { RecordCollection } from "./sessionRecords";
 
-type Collection = Record<string, SyncedRecord> | SyncedRecord[];
+const LINEUP_COLLECTIONS = ["sessionPlayers", "courts", "partnerLocks", "pastMatches"] as const;
 
 /** Each edit replaces a record's `stamps` object. A change of `syncState` alone keeps it. */
 export function hasSameEdits(first?: SyncedRecord, second?: SyncedRecord): boolean {
@@ -14,8 +14,8 @@ export function hasSameEdits(first?: SyncedRecord, second?: SyncedRecord): boole
 }
 
 /** Cached per pair, so that the score taps after a push do not each scan the history. */
-const getEditComparator = memoizeByIdentity((first: Collection) =>
-  memoizeByIdentity((second: Collection): boolean => {
+const getEditComparator = memoizeByIdentity((first: RecordCollection) =>
+  memoizeByIdentity((second: RecordCollection): boolean => {
     const firstRecords = Object.values(first);
     const secondRecords = Object.values(second);
     return (

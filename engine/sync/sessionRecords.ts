@@ -10,6 +10,8 @@ import type {
 } from "@/types/records";
 import type { SessionState } from "@/types/session";
 
+export type RecordCollection<T = SyncedRecord> = Record<string, T> | T[];
+
 /** Some of a session's records, grouped by their cloud collection. */
 export interface SessionRecords {
   session: Session | null;

@@ -2,16 +2,14 @@ import { memoizeByIdentity } from "@/engine/memoizeByIdentity";
 import type { SyncedRecord } from "@/types/records";
 import type { SessionState } from "@/types/session";
 
-import { putSessionRecords, type SessionRecords } from "./sessionRecords";
-
-type Collection<T> = Record<string, T> | T[];
+import { putSessionRecords, type RecordCollection, type SessionRecords } from "./sessionRecords";
 
 /** Cached per collection, so that after a score tap only the live matches are scanned again. */
-export const filterUnsent = memoizeByIdentity((collection: Collection<SyncedRecord>) =>
+export const filterUnsent = memoizeByIdentity((collection: RecordCollection) =>
   Object.values(collection).filter((record) => record.syncState !== "clean"),
-) as <T extends SyncedRecord>(collection: Collection<T>) => T[];
+) as <T extends SyncedRecord>(collection: RecordCollection<T>) => T[];
 
-export function hasUnsentRecords(collection: Collection<SyncedRecord>): boolean {
+export function hasUnsentRecords(collection: RecordCollection): boolean {
   return filterUnsent(collection).length > 0;
 }
 
