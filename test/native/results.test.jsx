@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import { ResultsList } from "@/components/stats/ResultsList";
@@ -50,9 +50,10 @@ describe("the summary", () => {
 
   test("writes the CSV file with its byte order mark and shares it", async () => {
     await pressButton("Export CSV");
-    const { uri } = getSharedFile();
+    const { uri, name, parentDirectory } = getSharedFile();
     const bytes = await getSharedFile().bytes();
-    expect(uri).toMatch(/\/cache\/exports\/fairfour-.*-thursday-night\.csv$/);
+    expect(parentDirectory.uri).toBe(new Directory(Paths.cache, "exports").uri);
+    expect(name).toMatch(/^fairfour-.*-thursday-night\.csv$/);
     expect(Buffer.from(bytes).toString()).toMatch(/^\uFEFFSession,.*,11,7,A\r\n$/s);
     expect(shareAsync).toHaveBeenCalledWith(uri, {
       mimeType: "text/csv",
